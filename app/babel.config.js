@@ -1,0 +1,12 @@
+const { readBundleSettings } = require('./bundleSettings');
+
+module.exports = api => {
+  // Metro tells only Babel whether a bundle is a release, so its stricter rules apply here.
+  const release = !api.env(['development', 'test']);
+  const { apiUrl } = readBundleSettings(process.env, { release });
+
+  return {
+    presets: ['module:@react-native/babel-preset'],
+    plugins: [['transform-define', { 'process.env.API_URL': apiUrl }]],
+  };
+};

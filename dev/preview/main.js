@@ -1,0 +1,8 @@
+import './phone.css';
+import { AppRegistry } from 'react-native';
+import '../../app/index.js';
+import app from '../../app/app.json';
+
+AppRegistry.runApplication(app.name, {
+  rootTag: document.getElementById('root'),
+});

@@ -1,0 +1,23 @@
+/**
+ * What the phone's owner and system would do or see, for the console and the
+ * browser tests. It lives on the window because the dev server compiles the
+ * libraries, and this file with them, apart from the app.
+ */
+globalThis.phone ??= {
+  /** Holds 'camera' or 'photos' while that permission is denied. */
+  denied: [],
+  /** Each share sheet: its options, and `files: [{name, type, base64}]`. */
+  shared: [],
+  /** Each file saved through the system's picker. */
+  saved: [],
+  /** Each address handed to another app. */
+  opened: [],
+  openLink(url) {
+    dispatchEvent(new CustomEvent('phone:link', { detail: { url } }));
+  },
+  pressBack() {
+    dispatchEvent(new Event('phone:back'));
+  },
+};
+
+export const { phone } = globalThis;

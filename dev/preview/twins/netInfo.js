@@ -1,0 +1,31 @@
+// The library's own web version probes the network to judge it. This one follows the browser's offline switch.
+
+const currentState = () =>
+  navigator.onLine
+    ? {
+        type: 'cellular',
+        isConnected: true,
+        isInternetReachable: true,
+        details: { isConnectionExpensive: true },
+      }
+    : {
+        type: 'none',
+        isConnected: false,
+        isInternetReachable: false,
+        details: null,
+      };
+
+const fetch = async () => currentState();
+
+const addEventListener = handler => {
+  const subscription = new AbortController();
+  const { signal } = subscription;
+  const report = () => signal.aborted || handler(currentState());
+  window.addEventListener('online', report, { signal });
+  window.addEventListener('offline', report, { signal });
+  queueMicrotask(report);
+  return () => subscription.abort();
+};
+
+export { addEventListener, fetch, fetch as refresh };
+export default { addEventListener, fetch, refresh: fetch };
