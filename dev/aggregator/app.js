@@ -2,7 +2,14 @@ import express from 'express';
 import { brokenFields } from './protocol.js';
 
 /** Serves the protocol's calls over HTTP, logging each one as it arrives. */
-export function aggregatorApp({ token, calls, log, misbehaviours, isDown, approve }) {
+export function aggregatorApp({
+  token,
+  calls,
+  log,
+  misbehaviours,
+  isDown,
+  approve,
+}) {
   const app = express().set('etag', false).use(express.json());
 
   for (const [name, call] of Object.entries(calls)) {

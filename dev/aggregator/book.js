@@ -1,22 +1,29 @@
 import { randomBytes } from 'node:crypto';
+import { addDays, eastAfricaDate, startOfDate } from '#core/dates.js';
 import { openSavedState } from '../support/savedState.js';
 import { collectionFee, defaultLimits, payoutFee } from './tariff.js';
 
-const EAST_AFRICA_OFFSET_MS = 3 * 3600 * 1000;
 const DEFAULT_ACCOUNT_NAME = 'DEMO ACCOUNT HOLDER';
 
 const now = () => new Date().toISOString();
 
-const eastAfricaDate = at =>
-  new Date(Date.parse(at) + EAST_AFRICA_OFFSET_MS).toISOString().slice(0, 10);
-
-const newProviderRef = () => `MM${randomBytes(7).toString('hex').toUpperCase()}`;
+const newProviderRef = () =>
+  `MM${randomBytes(7).toString('hex').toUpperCase()}`;
 
 /** A record cut down to the protocol's payment. */
 export function asPayment(record) {
   const { kind, reference, providerRef, status } = record;
   const { amountTzs, feeTzs, reason, at } = record;
-  return { kind, reference, providerRef, status, amountTzs, feeTzs, reason, at };
+  return {
+    kind,
+    reference,
+    providerRef,
+    status,
+    amountTzs,
+    feeTzs,
+    reason,
+    at,
+  };
 }
 
 /**
@@ -118,8 +125,9 @@ export function openBook(stateFile) {
     },
 
     /** A line for each charge that moved on that day, as it stood at its close. */
-    statement(date = eastAfricaDate(now())) {
-      const ofDay = state.movements.filter(m => eastAfricaDate(m.at) === date);
+    statement(date = eastAfricaDate()) {
+      const [from, to] = [date, addDays(date, 1)].map(startOfDate);
+      const ofDay = state.movements.filter(({ at }) => at >= from && at < to);
       return [...new Map(ofDay.map(m => [m.providerRef, m])).values()];
     },
 

@@ -33,7 +33,8 @@ export async function startAggregator({
       url:
         options.url ??
         mode.webhookUrl ??
-        (book.find(payment.reference) ?? book.state.payments.at(-1))?.callbackUrl,
+        (book.find(payment.reference) ?? book.state.payments.at(-1))
+          ?.callbackUrl,
     });
 
   const settling = {
@@ -121,9 +122,10 @@ export async function startAggregator({
     setDown(down) {
       mode.down = down;
     },
-    behave() {
-      mode.down = false;
-      misbehaviours.clear();
+    /** Ends one call's misbehaviours or, with no call, all and any outage. */
+    behave(call) {
+      mode.down &&= Boolean(call);
+      misbehaviours.clear(call);
     },
   };
 }

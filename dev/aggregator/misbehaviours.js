@@ -55,8 +55,8 @@ export function createMisbehaviourQueue() {
       waiting.push({ call, how, times, options });
     },
 
-    clear() {
-      waiting = [];
+    clear(call) {
+      waiting = call ? waiting.filter(entry => entry.call !== call) : [];
     },
 
     /** Uses up the first one that applies to this call, if any. */

@@ -8,7 +8,9 @@ const matches = pattern => value =>
 
 const FIELD_RULES = {
   reference: matches(/^[A-Z0-9]{1,20}$/),
-  uuid: matches(/^[\da-f]{8}-[\da-f]{4}-4[\da-f]{3}-[89ab][\da-f]{3}-[\da-f]{12}$/),
+  uuid: matches(
+    /^[\da-f]{8}-[\da-f]{4}-4[\da-f]{3}-[89ab][\da-f]{3}-[\da-f]{12}$/,
+  ),
   network: matches(/^(mpesa|airtel|mixx|halopesa)$/),
   phone: matches(/^\+255[67]\d{8}$/),
   amountTzs: value => Number.isSafeInteger(value) && value > 0,
@@ -88,13 +90,33 @@ export function protocolCalls({ book, resend, onTaken }) {
     return [200, { items: lines.slice(start, end), nextCursor }];
   }
 
-  const call = (method, path, fields, answer) => ({ method, path, fields, answer });
+  const call = (method, path, fields, answer) => ({
+    method,
+    path,
+    fields,
+    answer,
+  });
 
   return {
     networks: call('get', '/networks', [], listNetworks),
-    collections: call('post', '/collections', PAYMENT_FIELDS, takePayment('collection')),
-    payouts: call('post', '/payouts', [...PAYMENT_FIELDS, 'accountName'], takePayment('payout')),
-    status: call('get', '/payments/:reference', [], withPayment(record => [200, asPayment(record)])),
+    collections: call(
+      'post',
+      '/collections',
+      PAYMENT_FIELDS,
+      takePayment('collection'),
+    ),
+    payouts: call(
+      'post',
+      '/payouts',
+      [...PAYMENT_FIELDS, 'accountName'],
+      takePayment('payout'),
+    ),
+    status: call(
+      'get',
+      '/payments/:reference',
+      [],
+      withPayment(record => [200, asPayment(record)]),
+    ),
     resend: call(
       'post',
       '/payments/:reference/resend',
@@ -104,7 +126,10 @@ export function protocolCalls({ book, resend, onTaken }) {
         return [202, {}];
       }),
     ),
-    quotes: call('post', '/quotes', ['network', 'amountTzs'], input => [200, { feeTzs: payoutFee(input.amountTzs) }]),
+    quotes: call('post', '/quotes', ['network', 'amountTzs'], input => [
+      200,
+      { feeTzs: payoutFee(input.amountTzs) },
+    ]),
     lookups: call('post', '/lookups', ['network', 'phone'], lookUp),
     statement: call('get', '/statement', ['date'], statementPage),
   };

@@ -35,6 +35,10 @@ export async function startSmsInbox({ port = 0, stateFile } = {}) {
       messages(phone)
         .map(message => codeIn(message.text))
         .findLast(Boolean) ?? null,
+    clear() {
+      state.messages = [];
+      save();
+    },
     failNext(times = 1) {
       failuresLeft = times;
     },
