@@ -1,0 +1,31 @@
+import { z } from 'zod';
+import { setting } from '../../settings.js';
+import { loadAdapter } from '../loadAdapter.js';
+import { AGGREGATOR_METHODS, guardAggregator } from './guard.js';
+import { createHttpAggregator } from './http.js';
+
+export { OutcomeUnknown } from './guard.js';
+
+const isHttp = ({ AGGREGATOR_ADAPTER = 'http' }) =>
+  AGGREGATOR_ADAPTER === 'http';
+
+const secretRule = setting.must('be whsec_ and at least 16 bytes in base64');
+
+export const aggregatorSettings = env => ({
+  AGGREGATOR_ADAPTER: setting.text().default('http'),
+  AGGREGATOR_TIMEOUT_MS: setting.whole(1).default(15_000),
+  ...(isHttp(env) && {
+    AGGREGATOR_URL: setting.baseUrl(),
+    AGGREGATOR_TOKEN: setting.text(),
+    AGGREGATOR_SECRET: z
+      .string(secretRule)
+      .regex(/^(whsec_)?[A-Za-z0-9+/]{22,}={0,2}$/),
+  }),
+});
+
+export async function openAggregator(settings, env) {
+  const adapter = isHttp(settings)
+    ? createHttpAggregator(settings)
+    : await loadAdapter('AGGREGATOR_ADAPTER', env, AGGREGATOR_METHODS);
+  return guardAggregator(adapter, settings.AGGREGATOR_TIMEOUT_MS);
+}

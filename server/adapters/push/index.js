@@ -1,0 +1,2 @@
+export const pushSettings = () => ({});
+export const openPush = () => null;

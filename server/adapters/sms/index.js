@@ -1,0 +1,2 @@
+export const smsSettings = () => ({});
+export const openSms = () => null;

@@ -1,0 +1,6 @@
+import { totalsOf } from '#core/ledger/totals.js';
+
+export const presentTotals = campaign => ({
+  ...totalsOf(campaign),
+  donorCount: campaign.donorCount,
+});

@@ -1,0 +1,2 @@
+export { showProgress } from './progress.js';
+export { withServices } from './withServices.js';

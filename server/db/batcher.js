@@ -1,0 +1,54 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { isUnavailable, Overloaded } from './errors.js';
+
+/**
+ * Lets requests that arrive together share one trip to the database, with no timer: a batch is
+ * whatever came while the last one ran. A batch that fails is halved and run again, so one bad
+ * item never fails its neighbours.
+ *
+ * @param {(items: any[]) => Promise<any[] | void>} runBatch gives a result for each item, in
+ *   order; a result that is an Error rejects that item alone
+ * @returns {(item: any) => Promise<any>}
+ */
+export function createBatcher(
+  runBatch,
+  { maxBatch = 256, maxWaiting = 4096 } = {},
+) {
+  const waiting = [];
+  let isDraining = false;
+
+  async function run(batch) {
+    try {
+      const results = await runBatch(batch.map(({ item }) => item));
+      batch.forEach(({ resolve, reject }, index) => {
+        const result = results?.[index];
+        (result instanceof Error ? reject : resolve)(result);
+      });
+    } catch (error) {
+      if (batch.length === 1 || isUnavailable(error)) {
+        batch.forEach(({ reject }) => reject(error));
+        return;
+      }
+      const half = Math.ceil(batch.length / 2);
+      await run(batch.slice(0, half));
+      await run(batch.slice(half));
+    }
+  }
+
+  async function drain() {
+    isDraining = true;
+    while (waiting.length > 0) {
+      // SQLite is synchronous: without this turn no other request could be read, and join.
+      await nextTurn();
+      await run(waiting.splice(0, maxBatch));
+    }
+    isDraining = false;
+  }
+
+  return item =>
+    new Promise((resolve, reject) => {
+      if (waiting.length >= maxWaiting) throw new Overloaded();
+      waiting.push({ item, resolve, reject });
+      if (!isDraining) drain();
+    });
+}

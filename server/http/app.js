@@ -1,0 +1,70 @@
+import compression from 'compression';
+import express from 'express';
+import helmet from 'helmet';
+import { Overloaded } from '../db/index.js';
+import { createAdmission } from './admission.js';
+import { errors } from './errors.js';
+import { answerFailures } from './failures.js';
+import { serveRoute } from './route.js';
+
+const MOST_IN_FLIGHT = 5000;
+
+/**
+ * @param {{routes: import('./route.js').Route[], authenticate: Function, onAnswered?: Function}} api
+ * @returns {{app: express.Express, inFlight: () => number}}
+ */
+export function createApp(services, { routes, authenticate, onAnswered }) {
+  const context = { services, admit: createAdmission(services, authenticate) };
+  let inFlight = 0;
+
+  const handlerOf = route => async (req, res) => {
+    if (onAnswered) {
+      const startedAt = performance.now();
+      res.on('finish', () =>
+        onAnswered(route, res.statusCode, performance.now() - startedAt),
+      );
+    }
+    // Webhooks have a queue of their own, so a crowd of readers cannot keep money out.
+    if (inFlight >= MOST_IN_FLIGHT && route.access !== 'machine')
+      throw new Overloaded();
+    inFlight += 1;
+    try {
+      await serveRoute(route, req, res, context);
+    } finally {
+      inFlight -= 1;
+    }
+  };
+
+  // Pages and files are opened in browsers, so they get every guard. JSON needs only the one below.
+  const forBrowsers = [
+    helmet({
+      contentSecurityPolicy: {
+        directives: {
+          fontSrc: ["'self'"],
+          styleSrc: ["'self'"],
+          upgradeInsecureRequests: null,
+        },
+      },
+      crossOriginResourcePolicy: { policy: 'cross-origin' },
+    }),
+    compression(),
+  ];
+
+  const app = express();
+  app.disable('x-powered-by');
+  app.set('trust proxy', services.settings.TRUST_PROXY);
+  app.use(helmet.xContentTypeOptions());
+  for (const route of routes) {
+    app[route.method](
+      route.path,
+      route.produces ? forBrowsers : [],
+      handlerOf(route),
+    );
+  }
+  app.use(() => {
+    throw errors.notFound();
+  });
+  app.use(answerFailures(services.log));
+
+  return { app, inFlight: () => inFlight };
+}

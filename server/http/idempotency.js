@@ -1,0 +1,43 @@
+import { text } from '#core/fields.js';
+import { sha256 } from '../sha256.js';
+import { invalid, refusal } from './errors.js';
+
+export const keyRule = text({ min: 8, max: 100 });
+
+export const idempotencyConflict = refusal(409, 'idempotency_conflict', {
+  en: 'This Idempotency-Key was already used for a different request.',
+  sw: 'Idempotency-Key hii imeshatumika kwa ombi tofauti.',
+});
+
+const digest = value => sha256(value).slice(0, 32);
+
+/**
+ * The two columns that a record stores to recognise a repeat of the request that made it. Both
+ * are digests, and the second is salted with the key, so neither gives away a payer's number.
+ */
+export function idempotencyOf(req, body, { isRequired }) {
+  const header = req.headers['idempotency-key'];
+  if (header === undefined && !isRequired)
+    return { idempotencyKey: null, requestHash: null };
+
+  const { value: key, problem } = keyRule(header);
+  if (problem) throw invalid({ 'Idempotency-Key': problem });
+  const request = JSON.stringify(
+    [key, req.params, body],
+    (_name, value) => value ?? undefined,
+  );
+  return { idempotencyKey: digest(key), requestHash: digest(request) };
+}
+
+/**
+ * The record that an earlier copy of this request made, if any.
+ *
+ * @param query the user's own records, in a transaction that holds a lock against other copies
+ */
+export async function findRepeat(query, { idempotencyKey, requestHash }) {
+  const earlier =
+    idempotencyKey && (await query.where({ idempotencyKey }).first());
+  if (earlier && earlier.requestHash !== requestHash)
+    throw idempotencyConflict();
+  return earlier || null;
+}

@@ -1,0 +1,14 @@
+export { createApp } from './app.js';
+export { ApiError, errors, invalid, refusal, REFUSALS } from './errors.js';
+export { findRepeat, idempotencyConflict } from './idempotency.js';
+export {
+  decodeCursor,
+  emptyPage,
+  encodeCursor,
+  pageLimit,
+  paging,
+  readPage,
+  wholeList,
+} from './paging.js';
+export { prepareJson, withStatus } from './replies.js';
+export { field, fields, flag, wholeNumber } from './validation.js';

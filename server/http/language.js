@@ -1,0 +1,1 @@
+export const languageOf = req => req.acceptsLanguages('en', 'sw') || 'en';

@@ -1,0 +1,3 @@
+export { coverUrl, mediaUrl, presentPhoto, thumbUrl } from './urls.js';
+
+export const routes = [];

@@ -1,0 +1,3 @@
+export { notify } from './notify.js';
+
+export const routes = [];

@@ -1,0 +1,3 @@
+import { healthRoute } from './health.js';
+
+export const routes = [healthRoute];
