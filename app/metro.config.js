@@ -16,8 +16,8 @@ const locate = name => {
 };
 
 module.exports = mergeConfig(getDefaultConfig(__dirname), {
-  // Babel writes API_URL into the code, so a cached file is good for one address only.
-  cacheVersion: apiUrl,
+  // Babel checks the settings and writes API_URL in, so its cache is good for these only.
+  cacheVersion: `${apiUrl} ${pushChannel}`,
   watchFolders: [core, path.dirname(pushChannel)],
   resolver: {
     // Lets files outside this folder find Babel's helpers and the app's libraries.

@@ -27,5 +27,7 @@ const addEventListener = handler => {
   return () => subscription.abort();
 };
 
-export { addEventListener, fetch, fetch as refresh };
-export default { addEventListener, fetch, refresh: fetch };
+const configure = () => {};
+
+export { addEventListener, configure, fetch, fetch as refresh };
+export default { addEventListener, configure, fetch, refresh: fetch };
