@@ -1,0 +1,13 @@
+import { Pressable, StyleSheet } from 'react-native';
+
+const Touchable = ({ style, ...props }) => (
+  <Pressable
+    role="button"
+    style={({ pressed }) => [style, pressed && styles.pressed]}
+    {...props}
+  />
+);
+
+const styles = StyleSheet.create({ pressed: { opacity: 0.7 } });
+
+export default Touchable;

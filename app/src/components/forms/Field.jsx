@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme';
+import Row from '../common/Row';
+import Text from '../common/Text';
+
+const Field = ({ label, optional, error, hint, counter, style, children }) => {
+  const { t } = useTranslation();
+  return (
+    <View style={[styles.field, style]}>
+      {label ? (
+        <Row spread>
+          <Text variant="label">{label}</Text>
+          {optional ? (
+            <Text variant="caption" color="muted" style={styles.aside}>
+              {t('common.optional')}
+            </Text>
+          ) : null}
+        </Row>
+      ) : null}
+      {children}
+      {error || hint || counter ? (
+        <View style={styles.below}>
+          <Text
+            role={error ? 'alert' : undefined}
+            aria-live="polite"
+            variant="small"
+            color={error ? 'danger' : 'muted'}
+          >
+            {error || hint}
+          </Text>
+          {counter ? (
+            <Text variant="small" color="muted" style={styles.aside}>
+              {counter}
+            </Text>
+          ) : null}
+        </View>
+      ) : null}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  below: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+  },
+  aside: { flexShrink: 0 },
+});
+
+export default Field;

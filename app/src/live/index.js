@@ -1,0 +1,50 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import {
+  campaignQuery,
+  detailsIn,
+  totalsIn,
+} from '../services/campaignService';
+import { useLiveSockets, watchCampaign } from './watch';
+
+export { FEED_LENGTH } from './frames';
+
+const PUBLIC_STATUSES = ['active', 'paused', 'ended'];
+const NO_DONATIONS = [];
+
+const feedIn = campaign => campaign.donations;
+const hasSocket = campaign =>
+  PUBLIC_STATUSES.includes(campaign.status) && !campaign.hidden;
+
+// Each hook selects one slice of the cached campaign, so a frame redraws only what it changed.
+const useSlice = (campaignId, select) =>
+  useQuery({
+    ...campaignQuery(campaignId),
+    select,
+    enabled: Boolean(campaignId),
+    refetchOnMount: false,
+    retryOnMount: false,
+  }).data;
+
+export const useCampaign = campaignId =>
+  useQuery({ ...campaignQuery(campaignId), select: detailsIn });
+
+export const useCampaignTotals = campaignId => useSlice(campaignId, totalsIn);
+
+export const useCampaignFeed = campaignId =>
+  useSlice(campaignId, feedIn) ?? NO_DONATIONS;
+
+export const useIsLive = campaignId =>
+  useLiveSockets(sockets => Boolean(sockets[campaignId]));
+
+/** Keeps a public campaign live while the calling screen is in front. */
+export const useLiveCampaign = campaignId => {
+  const isWatchable = useSlice(campaignId, hasSocket);
+  useFocusEffect(
+    useCallback(
+      () => (isWatchable ? watchCampaign(campaignId) : undefined),
+      [campaignId, isWatchable],
+    ),
+  );
+};

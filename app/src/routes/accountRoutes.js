@@ -1,0 +1,1 @@
+export default { signIn: {}, setup: {}, tabs: {}, screens: {} };

@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { Linking } from 'react-native';
+import { create } from 'zustand';
+
+const CAMPAIGN_LINK = /\/c\/([a-z0-9]+)\/?(?:[?#]|$)/i;
+
+// A link waits here through sign-in and profile setup.
+const useWaitingLink = create(() => ({ code: null }));
+
+const hold = url => {
+  const [, code] = CAMPAIGN_LINK.exec(url ?? '') ?? [];
+  if (code) useWaitingLink.setState({ code: code.toUpperCase() });
+};
+
+/** Listens for `bayana://c/CODE`, the link that opened the app included. Returns how to stop. */
+export const listenForCampaignLinks = () => {
+  Linking.getInitialURL().then(hold);
+  const subscription = Linking.addEventListener('url', ({ url }) => hold(url));
+  return () => subscription.remove();
+};
+
+export const useOpenCampaignLink = () => {
+  const navigation = useNavigation();
+  const code = useWaitingLink(link => link.code);
+  useEffect(() => {
+    if (!code) return;
+    useWaitingLink.setState({ code: null });
+    navigation.navigate('CampaignLink', { code });
+  }, [code, navigation]);
+};
