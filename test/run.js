@@ -1,4 +1,5 @@
-// Runs the test files of each folder or file named: node test/run.js [--postgres] [--preview] PATH...
+// Runs the test files of each folder or file named:
+//   node test/run.js [--postgres] [--preview] [--screenshots FOLDER] PATH...
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import fs from 'node:fs';
@@ -8,7 +9,11 @@ import { parseArgs } from 'node:util';
 import { startPostgres } from './support/postgres.js';
 
 const { values, positionals } = parseArgs({
-  options: { postgres: { type: 'boolean' }, preview: { type: 'boolean' } },
+  options: {
+    postgres: { type: 'boolean' },
+    preview: { type: 'boolean' },
+    screenshots: { type: 'string' },
+  },
   allowPositionals: true,
 });
 
@@ -20,7 +25,7 @@ const testFilesIn = place =>
         .filter(name => name.endsWith('.test.js'))
         .map(name => path.join(place, name));
 
-const env = { ...process.env };
+const env = { SCREENSHOT_DIR: values.screenshots, ...process.env };
 const cleanUps = [];
 
 // Ctrl-C reaches the tests too. Outliving them lets this process clean up.

@@ -1,4 +1,5 @@
 import './phone.css';
+import './phone/hermes.js';
 import { AppRegistry } from 'react-native';
 import '../../app/index.js';
 import app from '../../app/app.json';

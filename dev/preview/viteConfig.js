@@ -12,7 +12,6 @@ const REPLACED = {
   'react-native': 'twins/reactNative.js',
   'react-native-get-random-values': 'twins/getRandomValues.js',
   'react-native-image-picker': 'twins/imagePicker.js',
-  'react-native-linear-gradient': 'twins/LinearGradient.jsx',
   '@react-native-community/datetimepicker': 'twins/DateTimePicker.jsx',
   '@react-native-community/netinfo': 'twins/netInfo.js',
   '@react-native-documents/picker': 'twins/documentPicker.js',

@@ -12,6 +12,11 @@ globalThis.phone ??= {
   saved: [],
   /** Each address handed to another app. */
   opened: [],
+  /** Tells the app that it is offline. Unlike the browser's own switch, this outlasts a reload. */
+  setAirplaneMode(on) {
+    sessionStorage.airplaneMode = on ? 'on' : '';
+    dispatchEvent(new Event(on ? 'offline' : 'online'));
+  },
   openLink(url) {
     dispatchEvent(new CustomEvent('phone:link', { detail: { url } }));
   },

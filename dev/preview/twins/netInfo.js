@@ -1,7 +1,7 @@
 // The library's own web version probes the network to judge it. This one follows the browser's offline switch.
 
 const currentState = () =>
-  navigator.onLine
+  navigator.onLine && !sessionStorage.airplaneMode
     ? {
         type: 'cellular',
         isConnected: true,

@@ -12,6 +12,7 @@ const shareFile = async uri => {
 };
 
 export const share = {
+  getConstants: () => ({}),
   async open(options) {
     const addresses = options.urls ?? (options.url ? [options.url] : []);
     const files = await Promise.all(

@@ -1,0 +1,96 @@
+import assert from 'node:assert/strict';
+import path from 'node:path';
+import axe from 'axe-core';
+import { eventually } from '../../support/eventually.js';
+
+// What holds on a phone too. Rules about a web page's structure and keyboard are left out.
+const RULES = [
+  'aria-command-name',
+  'aria-input-field-name',
+  'aria-progressbar-name',
+  'aria-toggle-field-name',
+  'button-name',
+  'color-contrast',
+  'image-alt',
+  'label',
+  'link-name',
+  'role-img-alt',
+];
+
+const NARROWEST_AND_WIDEST = [320, 430];
+
+export const viewportOf = width => ({ width, height: Math.round(width * 2.1) });
+
+async function findFaults(rules) {
+  const { violations } = await window.axe.run({
+    runOnly: rules,
+    resultTypes: ['violations'],
+    preload: false,
+  });
+  // The icon library draws a question mark for a name that it does not know.
+  const unknownIcons = [
+    ...document.querySelectorAll('[style*=MaterialDesignIcons]'),
+  ].filter(icon => icon.textContent === '?');
+  return [
+    ...violations.flatMap(({ id, nodes }) =>
+      nodes.map(({ target, any, html }) => {
+        const element = document.querySelector(target[0]);
+        return `${id}: ${any[0]?.message} at ${element?.textContent || html}`;
+      }),
+    ),
+    ...unknownIcons.map(
+      icon =>
+        `unknown icon in "${icon.parentElement.parentElement.textContent}"`,
+    ),
+  ];
+}
+
+/** Fails on a missing label, weak contrast or unknown icon that outlasts a fade. */
+export async function checkAccessibility(page) {
+  if (await page.evaluate(() => !window.axe)) {
+    await page.evaluate(axe.source);
+  }
+  await eventually(
+    async () => assert.deepEqual(await page.evaluate(findFaults, RULES), []),
+    { timeoutMs: 15_000 },
+  );
+}
+
+export async function screenshot(page, file) {
+  await page.evaluate(() =>
+    Promise.allSettled([...document.images].map(image => image.decode())),
+  );
+  await page.screenshot({
+    path: file,
+    animations: 'disabled',
+    style: '.system-notice { display: none }',
+  });
+}
+
+const resize = async (page, viewport) => {
+  await page.setViewportSize(viewport);
+  // A part that measures itself draws again a few frames after its size changes.
+  await page.evaluate(async () => {
+    for (let frame = 0; frame < 10; frame++) {
+      await new Promise(requestAnimationFrame);
+    }
+  });
+};
+
+/** Checks a screen's accessibility and, when SCREENSHOT_DIR is set, pictures it at both widths. */
+export async function checkScreen(page, name) {
+  const folder = process.env.SCREENSHOT_DIR;
+  if (folder) {
+    const original = page.viewportSize();
+    const language = await page.evaluate(() => navigator.language.slice(0, 2));
+    for (const width of NARROWEST_AND_WIDEST) {
+      await resize(page, viewportOf(width));
+      await screenshot(
+        page,
+        path.join(folder, `${name}.${language}.${width}.png`),
+      );
+    }
+    await resize(page, original);
+  }
+  await checkAccessibility(page);
+}
