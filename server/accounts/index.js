@@ -1,7 +1,4 @@
-import { errors } from '../http/index.js';
-
-export const routes = [];
-
-export async function authenticate() {
-  throw errors.unauthenticated();
-}
+export { authenticate } from './authenticate.js';
+export { commands } from './commands.js';
+export { routes } from './routes.js';
+export { jobs } from './sweep.js';
