@@ -5,6 +5,7 @@ import * as documents from './documents/index.js';
 import * as donations from './donations/index.js';
 import * as ledger from './ledger/index.js';
 import * as media from './media/index.js';
+import * as networks from './networks/index.js';
 import * as notifications from './notifications/index.js';
 import * as operations from './operations/index.js';
 import * as orgs from './orgs/index.js';
@@ -20,6 +21,7 @@ const FEATURES = [
   payments,
   campaigns,
   donations,
+  networks,
   ledger,
   media,
   updates,

@@ -8,10 +8,10 @@ import { dialectOf } from './dialect.js';
 
 const quoted = columns => columns.map(column => `"${column}"`).join();
 
-async function withRows(trx, table, rows, statement) {
+async function withRows(trx, table, rows, statement, onlyColumns) {
   if (rows.length === 0) return [];
   const dialect = dialectOf(trx);
-  const columns = Object.keys(rows[0]);
+  const columns = onlyColumns ?? Object.keys(rows[0]);
   const { sql, json } = dialect.selectRows(table, columns, rows);
   return dialect.rowsOf(await trx.raw(statement(sql, columns), [json]));
 }
@@ -31,7 +31,8 @@ const insertOrUpdate = (table, keys, valueOf) => (given, columns) =>
 export const insertRows = (trx, table, rows) =>
   withRows(trx, table, rows, (given, columns) => insert(table, columns, given));
 
-export const updateRows = (trx, table, key, rows) =>
+/** Updates rows by `key`. `onlyColumns`, if given, includes the key. */
+export const updateRows = (trx, table, key, rows, onlyColumns) =>
   withRows(
     trx,
     table,
@@ -39,6 +40,7 @@ export const updateRows = (trx, table, key, rows) =>
     (given, columns) =>
       `update "${table}" set ${assign(columns, [key], column => `given.${column}`)}
        from (${given}) as given where "${table}"."${key}" = given."${key}"`,
+    onlyColumns,
   );
 
 /** Inserts rows, or replaces the values of those whose `keys` exist. */

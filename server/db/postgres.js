@@ -59,7 +59,7 @@ export const postgres = {
 
   selectRows: (table, columns, rows) => ({
     sql: `select ${columns.map(column => `"${column}"`)} from json_populate_recordset(null::"${table}", ?)`,
-    json: JSON.stringify(rows),
+    json: JSON.stringify(rows, columns),
   }),
   rowsOf: result => result.rows,
 

@@ -15,7 +15,7 @@ const digest = value => sha256(value).slice(0, 32);
  * The two columns that a record stores to recognise a repeat of the request that made it. Both
  * are digests, and the second is salted with the key, so neither gives away a payer's number.
  */
-export function idempotencyOf(req, body, { isRequired }) {
+export function idempotencyOf({ req, user, body }, { isRequired }) {
   const header = req.headers['idempotency-key'];
   if (header === undefined && !isRequired)
     return { idempotencyKey: null, requestHash: null };
@@ -26,7 +26,10 @@ export function idempotencyOf(req, body, { isRequired }) {
     [key, req.params, body],
     (_name, value) => value ?? undefined,
   );
-  return { idempotencyKey: digest(key), requestHash: digest(request) };
+  return {
+    idempotencyKey: digest(`${user.id}:${key}`),
+    requestHash: digest(request),
+  };
 }
 
 /**

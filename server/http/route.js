@@ -65,7 +65,7 @@ export async function serveRoute(route, req, res, { services, admit }) {
     call.body = validate(route.body, req.body);
   }
   if (route.idempotency) {
-    call.idempotency = idempotencyOf(req, call.body, {
+    call.idempotency = idempotencyOf(call, {
       isRequired: route.idempotency === 'required',
     });
   }

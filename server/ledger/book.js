@@ -14,9 +14,6 @@ const READ_COLUMNS = [
   'heldAt',
 ];
 
-const savedPartOf = campaign =>
-  Object.fromEntries(SAVED_COLUMNS.map(column => [column, campaign[column]]));
-
 /**
  * The only way that money moves. Locks some campaigns, lets `work(book)` add entries to them, then
  * stores those entries with the totals that follow from them, all in the caller's transaction.
@@ -66,7 +63,8 @@ export async function withBook(trx, campaignIds, work) {
       trx,
       'campaigns',
       'id',
-      changedIds.map(id => savedPartOf(campaigns.get(id))),
+      changedIds.map(id => campaigns.get(id)),
+      SAVED_COLUMNS,
     );
     await announce(trx, changedIds);
   }

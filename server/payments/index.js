@@ -1,1 +1,10 @@
-export const routes = [];
+import { reconcileCommand, reconcileDaily } from './reconcileRuns.js';
+import { flagStuckPayouts, recheckJobs } from './rechecks.js';
+import { staffRoutes } from './staffRoutes.js';
+import { webhookRoute } from './webhook.js';
+
+export { exceptionReview } from './exceptions.js';
+
+export const routes = [webhookRoute, ...staffRoutes];
+export const jobs = [...recheckJobs, flagStuckPayouts, reconcileDaily];
+export const commands = [reconcileCommand];

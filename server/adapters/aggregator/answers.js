@@ -34,6 +34,7 @@ const payment = z.object({
   status: z.enum(['pending', 'succeeded', 'failed', 'reversed']),
   amountTzs: amount,
   feeTzs: amount.nullish(),
+  at: z.string().nullish(),
   reason: orNull(words(200)),
 });
 

@@ -13,6 +13,7 @@ const createPaymentTable = (knex, name, define) =>
     table.text('uuid').notNullable();
     column.key('providerRef');
     column.idempotency();
+    table.unique(['idempotencyKey']);
     column.time('sentAt');
     column.time('failedAt');
     column.time('settledAt');
@@ -58,7 +59,6 @@ export async function up(knex) {
     table.text('hash');
     column.whole('raisedBeforeTzs');
     column.whole('reversalSeq');
-    table.unique(['donorId', 'idempotencyKey']);
     table.index(['donorId', 'serial']);
     table.index(['payerPhone', 'createdAt']);
     partialIndex(
@@ -92,17 +92,19 @@ export async function up(knex) {
   });
 
   await createPaymentTable(knex, 'withdrawals', (table, column) => {
-    column.reference('requestedBy', 'users').notNullable();
     column.reference('walletId', 'wallets').notNullable();
     column.whole('feeTzs').notNullable();
     column.time('decidedAt');
     column.time('sendAt');
+    // Set while something that stops payouts keeps it from being sent.
+    column.time('stoppedAt');
+    // The entry that paid it.
+    column.whole('seq');
     table.check(
       '"feeTzs" >= 0 and "feeTzs" < "amountTzs"',
       [],
       'withdrawals_fee_leaves_some',
     );
-    table.unique(['requestedBy', 'idempotencyKey']);
     table.unique(
       ['campaignId'],
       onlyWhere(
@@ -128,6 +130,7 @@ export async function up(knex) {
     table.text('kind').notNullable();
     column.key('reference').notNullable();
     column.reference('campaignId', 'campaigns');
+    column.key('providerRef').index();
     table.text('details').notNullable();
     // The same trouble, reported again, opens nothing new.
     column.key('fingerprint').notNullable().unique();
