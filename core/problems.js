@@ -95,6 +95,18 @@ export const PROBLEMS = {
     en: `Choose a date ${min} to ${max} days from today.`,
     sw: `Chagua tarehe ya siku ${min} hadi ${max} kuanzia leo.`,
   }),
+  file_unknown: () => ({
+    en: 'A file was not found among your uploads. Add it again.',
+    sw: 'Kuna faili lisilopatikana kati ya uliyopakia. Liweke upya.',
+  }),
+  file_taken_down: () => ({
+    en: 'Staff took one of these files down. Remove it.',
+    sw: 'Wakaguzi wameondoa moja ya mafaili haya. Liondoe.',
+  }),
+  file_not_image: () => ({
+    en: 'Only images can go here, not PDFs.',
+    sw: 'Hapa panawekwa picha tu, si PDF.',
+  }),
   date_order: () => ({
     en: 'This date is before the start of the period.',
     sw: 'Tarehe hii iko kabla ya mwanzo wa kipindi.',

@@ -1,3 +1,15 @@
-export { coverUrl, mediaUrl, presentPhoto, thumbUrl } from './urls.js';
+import { clearUnattached } from './unattached.js';
 
-export const routes = [];
+export { digestOfMedia, mediaFolder } from './files.js';
+export { routes } from './routes.js';
+export { attachMedia } from './unattached.js';
+export {
+  coverUrl,
+  isImage,
+  mediaUrl,
+  presentPhoto,
+  thumbUrl,
+  urlsOf,
+} from './urls.js';
+
+export const jobs = [clearUnattached];
