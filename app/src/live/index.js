@@ -4,18 +4,16 @@ import { useCallback } from 'react';
 import {
   campaignQuery,
   detailsIn,
+  isPublic,
   totalsIn,
 } from '../services/campaignService';
 import { useLiveSockets, watchCampaign } from './watch';
 
 export { FEED_LENGTH } from './frames';
 
-const PUBLIC_STATUSES = ['active', 'paused', 'ended'];
 const NO_DONATIONS = [];
 
 const feedIn = campaign => campaign.donations;
-const hasSocket = campaign =>
-  PUBLIC_STATUSES.includes(campaign.status) && !campaign.hidden;
 
 // Each hook selects one slice of the cached campaign, so a frame redraws only what it changed.
 const useSlice = (campaignId, select) =>
@@ -35,12 +33,19 @@ export const useCampaignTotals = campaignId => useSlice(campaignId, totalsIn);
 export const useCampaignFeed = campaignId =>
   useSlice(campaignId, feedIn) ?? NO_DONATIONS;
 
+export const useIsInFeed = (campaignId, donationId) =>
+  Boolean(
+    useSlice(campaignId, campaign =>
+      campaign.donations?.some(item => item.id === donationId),
+    ),
+  );
+
 export const useIsLive = campaignId =>
   useLiveSockets(sockets => Boolean(sockets[campaignId]));
 
 /** Keeps a public campaign live while the calling screen is in front. */
 export const useLiveCampaign = campaignId => {
-  const isWatchable = useSlice(campaignId, hasSocket);
+  const isWatchable = useSlice(campaignId, isPublic);
   useFocusEffect(
     useCallback(
       () => (isWatchable ? watchCampaign(campaignId) : undefined),

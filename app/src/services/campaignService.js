@@ -1,10 +1,15 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { EMPTY_HEAD, totalsOf } from '#core/ledger/totals.js';
-import { listQuery, recordQuery } from '../api';
+import { api, listQuery, recordQuery } from '../api';
 
 const FEATURED_COUNT = 5;
 
 const TOTALS_FIELDS = Object.keys(totalsOf(EMPTY_HEAD));
+
+export const wasApproved = campaign =>
+  ['active', 'paused', 'ended'].includes(campaign.status);
+
+export const isPublic = campaign => wasApproved(campaign) && !campaign.hidden;
 
 export const totalsIn = campaign =>
   Object.fromEntries(TOTALS_FIELDS.map(name => [name, campaign[name]]));
@@ -29,8 +34,16 @@ export const campaignQuery = campaignId => ({
   structuralSharing: keepNewestTotals,
 });
 
-export const campaignByCodeQuery = code =>
-  recordQuery(`/campaigns/by-code/${code}`);
+/** The id behind a shared code. The campaign comes with it, so it is not fetched twice. */
+export const campaignIdQuery = code => ({
+  queryKey: ['campaignCodes', code],
+  staleTime: Infinity,
+  queryFn: async ({ client }) => {
+    const campaign = await api.get(`/campaigns/by-code/${code}`);
+    client.setQueryData(campaignQuery(campaign.id).queryKey, campaign);
+    return campaign.id;
+  },
+});
 
 // Home's own lists are the last to leave the offline cache.
 const KEPT_FIRST = { meta: { keepFirst: true } };

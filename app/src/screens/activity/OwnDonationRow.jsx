@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { NETWORKS } from '#core/networks.js';
+import {
+  Button,
+  CampaignCover,
+  Card,
+  Money,
+  Row,
+  StatusChip,
+  Text,
+  Touchable,
+} from '../../components';
+import { radius, spacing } from '../../theme';
+import { formatDateTime } from '../../utils/dates';
+
+const OwnDonationRow = ({ donation }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { campaign, status } = donation;
+  const isReceived = status === 'succeeded';
+  const open = screen => () =>
+    navigation.navigate(screen, { donationId: donation.id });
+
+  return (
+    <Card flush>
+      <Touchable
+        onPress={open(donation.receipt ? 'Receipt' : 'Donation')}
+        style={styles.summary}
+      >
+        <Row gap={spacing.md}>
+          <CampaignCover campaign={campaign} style={styles.cover} />
+          <View style={styles.words}>
+            <Text variant="subheading" numberOfLines={2}>
+              {campaign.title ??
+                t('common.campaignByCode', { code: campaign.code })}
+            </Text>
+            <Text variant="caption" color="muted">
+              {formatDateTime(donation.createdAt)} ·{' '}
+              {NETWORKS[donation.network].name}
+            </Text>
+          </View>
+        </Row>
+        <Row spread wrap>
+          <Row>
+            <StatusChip kind="donation" status={status} />
+            {donation.anonymous && (
+              <StatusChip icon="incognito" label={t('common.anonymous')} />
+            )}
+          </Row>
+          <Money
+            amountTzs={donation.amountTzs}
+            variant="heading"
+            color={isReceived ? 'money' : 'muted'}
+          />
+        </Row>
+      </Touchable>
+      {isReceived && (
+        <Button
+          compact
+          variant="quiet"
+          icon="map-marker-path"
+          label={t('donate.thanks.trace')}
+          onPress={open('Trace')}
+        />
+      )}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  summary: { gap: spacing.md, padding: spacing.md },
+  cover: { width: 52, height: 52, borderRadius: radius.sm },
+  words: { flex: 1, gap: 2 },
+});
+
+export default memo(OwnDonationRow);

@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button, OfflineNotice, Row } from '../../components';
+import useOnline from '../../hooks/useOnline';
+import { wasApproved } from '../../services/campaignService';
+
+const OwnerActions = ({ campaign }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOnline = useOnline();
+  const isApproved = wasApproved(campaign);
+
+  const actions = [
+    isApproved && {
+      screen: 'Dashboard',
+      icon: 'chart-bar',
+      label: t('campaign.owner.dashboard'),
+    },
+    campaign.status !== 'ended' && {
+      screen: 'CampaignForm',
+      icon: 'pencil-outline',
+      label: t('common.edit'),
+    },
+    isApproved && {
+      screen: 'PostUpdate',
+      icon: 'note-plus-outline',
+      label: t('campaign.owner.postUpdate'),
+    },
+    isApproved && {
+      screen: 'Withdraw',
+      icon: 'wallet-outline',
+      label: t('campaign.owner.withdraw'),
+      disabled: !isOnline,
+    },
+  ];
+
+  return (
+    <>
+      <Row wrap>
+        {actions.filter(Boolean).map(({ screen, ...button }) => (
+          <Button
+            key={screen}
+            compact
+            variant="secondary"
+            onPress={() =>
+              navigation.navigate(screen, { campaignId: campaign.id })
+            }
+            style={styles.action}
+            {...button}
+          />
+        ))}
+      </Row>
+      {isApproved && (
+        <OfflineNotice>{t('campaign.owner.offline')}</OfflineNotice>
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  action: { flexGrow: 1, flexBasis: '40%', alignSelf: 'stretch' },
+});
+
+export default memo(OwnerActions);

@@ -1,0 +1,34 @@
+import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { Screen, Unloaded } from '../../components';
+import { donationQuery, sendDonation } from '../../services/donationService';
+import { attemptOf, saveAttempt } from './attempts';
+import DonationProgress from './DonationProgress';
+
+/** Picks a donation up from the server's record, however the app was left. */
+const DonationScreen = ({ route, navigation }) => {
+  const { t } = useTranslation();
+  const query = useQuery(donationQuery(route.params.donationId));
+  if (!query.data) {
+    return (
+      <Screen title={t('donate.donation')}>
+        <Unloaded query={query} />
+      </Screen>
+    );
+  }
+
+  const attempt = attemptOf(query.data);
+  const startOver = async () => {
+    await saveAttempt({ ...attempt, isSetAside: true });
+    navigation.replace('Donate', { campaignId: attempt.body.campaignId });
+  };
+  return (
+    <DonationProgress
+      attempt={attempt}
+      onResend={() => sendDonation(attempt)}
+      onStartOver={startOver}
+    />
+  );
+};
+
+export default DonationScreen;
