@@ -14,16 +14,26 @@ export function strangersView({ status, hiddenAt }) {
   return status === 'paused' || status === 'ended' ? 'ledger' : null;
 }
 
+export const isListed = campaign => strangersView(campaign) === 'full';
+
+export const isOwnerOrStaff = ({ ownerId }, user) =>
+  user?.role === 'staff' || user?.id === ownerId;
+
+/** @returns {View} */
+export function viewFor(campaign, user, isDonor) {
+  if (isOwnerOrStaff(campaign, user)) return 'full';
+  if (!isDonor) return strangersView(campaign);
+  return campaign.hiddenAt ? 'ledger' : 'full';
+}
+
 async function viewOf(db, campaign, user) {
-  const view = strangersView(campaign);
+  const view = viewFor(campaign, user, false);
   if (!user || view === 'full') return view;
-  if (user.role === 'staff' || user.id === campaign.ownerId) return 'full';
 
   const donor = await db('donors')
     .where({ campaignId: campaign.id, donorId: user.id })
     .first('serial');
-  if (!donor) return view;
-  return campaign.hiddenAt ? 'ledger' : 'full';
+  return viewFor(campaign, user, Boolean(donor));
 }
 
 async function requireView(db, query, user) {
@@ -51,5 +61,7 @@ export async function findOwnCampaign(db, id, user, { orStaff = false } = {}) {
 }
 
 /** The end date counts from its last second, however late the job that ends campaigns runs. */
-export const acceptsDonations = ({ status, hiddenAt, endDate }) =>
-  status === 'active' && !hiddenAt && endDate >= eastAfricaDate();
+export const isPastEndDate = ({ endDate }) => endDate < eastAfricaDate();
+
+export const acceptsDonations = campaign =>
+  isListed(campaign) && !isPastEndDate(campaign);

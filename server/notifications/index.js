@@ -1,3 +1,6 @@
-export { notify } from './notify.js';
+import { pushJob, textJob } from './delivery.js';
 
-export const routes = [];
+export { forgetNotificationsOf, notify } from './notify.js';
+export { routes } from './routes.js';
+
+export const jobs = [textJob, pushJob];
