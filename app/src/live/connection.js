@@ -1,8 +1,8 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 
 export const POLL_MS = 5_000;
-export const QUIET_MS = 45_000;
-export const CONNECT_TIMEOUT_MS = 15_000;
+export const QUIET_MS = 25_000;
+export const ANSWER_TIMEOUT_MS = 12_000;
 const FIRST_RETRY_MS = 1_000;
 const LONGEST_RETRY_MS = 30_000;
 
@@ -14,8 +14,6 @@ const retryDelay = failures =>
 /**
  * Keeps a socket open while the app is in front and online, and polls whenever it is down.
  *
- * @param {object} options
- * @param {() => Promise<boolean>} options.poll asks over HTTP, and says whether there was news
  * @returns {() => void} how to stop
  */
 export const keepConnected = ({ url, onFrame, onLiveChange, poll }) => {
@@ -56,18 +54,16 @@ export const keepConnected = ({ url, onFrame, onLiveChange, poll }) => {
     schedule(connect, retryDelay(failures++));
   };
 
-  // The server's pings never reach JavaScript, so a dead socket looks just like a quiet campaign.
-  const checkSilence = async () => {
-    schedule(checkSilence, QUIET_MS);
-    const timerOfThisSilence = stepTimer;
-    if ((await poll()) && stepTimer === timerOfThisSilence && socket)
-      reconnect();
+  // The server's pings never reach JavaScript, so a dead line looks just like a quiet campaign.
+  const askForHeartbeat = () => {
+    socket.send('heartbeat');
+    schedule(reconnect, ANSWER_TIMEOUT_MS);
   };
 
   const receive = ({ data }) => {
     failures = 0;
     stopPolling();
-    schedule(checkSilence, QUIET_MS);
+    schedule(askForHeartbeat, QUIET_MS);
     onLiveChange(true);
     onFrame(JSON.parse(data));
   };
@@ -77,7 +73,7 @@ export const keepConnected = ({ url, onFrame, onLiveChange, poll }) => {
     socket.onmessage = receive;
     socket.onclose = reconnect;
     startPolling();
-    schedule(reconnect, CONNECT_TIMEOUT_MS);
+    schedule(reconnect, ANSWER_TIMEOUT_MS);
   }
 
   const sleep = () => {

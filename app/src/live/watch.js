@@ -11,6 +11,8 @@ const FOLLOW_UP_MS = 3_000;
 /** `{[campaignId]: true}` while that campaign's socket is delivering. */
 export const useLiveSockets = create(() => ({}));
 
+const ROUTINE_FRAMES = ['snapshot', 'heartbeat'];
+
 const watches = new Map();
 
 /** Reloads the ledger, updates, dashboard and whatever else is open under a campaign. */
@@ -68,7 +70,7 @@ const startWatching = campaignId => {
     if (!campaign) return;
     queryClient.setQueryData(query.queryKey, applyFrame(campaign, frame));
     if (needsReload(campaign, frame)) reload();
-    if (frame.type !== 'snapshot' || frame.totals.seq > campaign.seq)
+    if (!ROUTINE_FRAMES.includes(frame.type) || frame.totals.seq > campaign.seq)
       followUp();
   };
 
@@ -78,7 +80,6 @@ const startWatching = campaignId => {
     const hasNews =
       cached()?.seq !== before?.seq || cached()?.status !== before?.status;
     if (hasNews) followUp();
-    return hasNews;
   };
 
   const disconnect = keepConnected({

@@ -1,4 +1,5 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
+import { wasApproved } from '#core/campaigns.js';
 import { EMPTY_HEAD, totalsOf } from '#core/ledger/totals.js';
 import { api, listQuery, recordQuery } from '../api';
 
@@ -6,10 +7,13 @@ const FEATURED_COUNT = 5;
 
 const TOTALS_FIELDS = Object.keys(totalsOf(EMPTY_HEAD));
 
-export const wasApproved = campaign =>
-  ['active', 'paused', 'ended'].includes(campaign.status);
+/** The status, or `hidden`: the one case in which a campaign's own donor is sent only its ledger. */
+export const stateOf = ({ status, hidden, view, viewer }) =>
+  hidden || (view === 'ledger' && (status === 'active' || viewer?.hasDonated))
+    ? 'hidden'
+    : status;
 
-export const isPublic = campaign => wasApproved(campaign) && !campaign.hidden;
+export const isPublic = campaign => wasApproved(stateOf(campaign));
 
 export const totalsIn = campaign =>
   Object.fromEntries(TOTALS_FIELDS.map(name => [name, campaign[name]]));

@@ -2,8 +2,6 @@ import { HOUR_MS } from '#core/dates.js';
 import { api, listQuery, queryClient, recordQuery } from '../api';
 import { campaignQuery } from './campaignService';
 
-const LATEST_COUNT = 5;
-
 export const networksQuery = () => ({
   ...recordQuery('/networks'),
   staleTime: HOUR_MS,
@@ -16,7 +14,8 @@ export const ownDonationsQuery = () => listQuery('/me/donations');
 
 /** Finds the donation that a key made, if any. Unlike sending the key again, this prompts nobody. */
 export const donationByKeyQuery = key => ({
-  ...recordQuery('/me/donations', { limit: LATEST_COUNT }),
+  ...recordQuery('/me/donations', { idempotencyKey: key }),
+  meta: { persist: false },
   select: ({ items }) =>
     items.find(donation => donation.idempotencyKey === key),
 });

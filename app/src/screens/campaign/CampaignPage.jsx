@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PagedList, Screen, SegmentedTabs } from '../../components';
 import { useLiveCampaign } from '../../live';
+import { stateOf } from '../../services/campaignService';
 import useLedgerTab from '../ledger/useLedgerTab';
 import useUpdatesTab from '../updates/useUpdatesTab';
 import CampaignBar from './CampaignBar';
@@ -27,11 +28,11 @@ const CampaignPage = ({ campaign, tab = 'story', onRefresh }) => {
   useLiveCampaign(campaign.id);
 
   // Of a paused or ended campaign, a stranger is sent the accounts and nothing else.
-  const isLedgerOnly = !campaign.title;
+  const isLedgerOnly = campaign.view === 'ledger';
   const openTab = isLedgerOnly ? 'ledger' : tab;
   const title =
     campaign.title ?? t('common.campaignByCode', { code: campaign.code });
-  const isOpen = campaign.status === 'active' && !campaign.hidden;
+  const isOpen = stateOf(campaign) === 'active';
 
   const lists = {
     story: { header: <Story campaign={campaign} /> },

@@ -50,6 +50,10 @@ const Backdrop = ({ campaign }) => {
       style={StyleSheet.absoluteFill}
     >
       <CampaignCover campaign={campaign} style={StyleSheet.absoluteFill} />
+      <Image
+        source={{ uri: photos[0].mediumUrl }}
+        style={StyleSheet.absoluteFill}
+      />
     </Touchable>
   );
 };

@@ -2,15 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { isEditable, wasApproved } from '#core/campaigns.js';
 import { Button, OfflineNotice, Row } from '../../components';
 import useOnline from '../../hooks/useOnline';
-import { wasApproved } from '../../services/campaignService';
 
 const OwnerActions = ({ campaign }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useOnline();
-  const isApproved = wasApproved(campaign);
+  const isApproved = wasApproved(campaign.status);
 
   const actions = [
     isApproved && {
@@ -18,7 +18,7 @@ const OwnerActions = ({ campaign }) => {
       icon: 'chart-bar',
       label: t('campaign.owner.dashboard'),
     },
-    campaign.status !== 'ended' && {
+    isEditable(campaign.status) && {
       screen: 'CampaignForm',
       icon: 'pencil-outline',
       label: t('common.edit'),

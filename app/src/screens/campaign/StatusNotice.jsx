@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components';
+import { stateOf } from '../../services/campaignService';
 
 const LOOKS = {
   draft: { tone: 'neutral', icon: 'pencil-outline' },
@@ -12,7 +13,7 @@ const LOOKS = {
 
 const StatusNotice = ({ campaign }) => {
   const { t } = useTranslation();
-  const state = campaign.hidden ? 'hidden' : campaign.status;
+  const state = stateOf(campaign);
   if (state === 'active') return null;
   return (
     <Notice {...LOOKS[state]} title={t(`campaign.states.${state}.title`)}>

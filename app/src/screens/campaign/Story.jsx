@@ -59,16 +59,10 @@ const Story = ({ campaign }) => {
       {org && (
         <Card flush>
           <IconRow
-            icon={org.verified ? 'check-decagram' : 'domain'}
+            icon="check-decagram"
             title={org.name}
-            subtitle={
-              org.verified ? t('common.verifiedOrg') : t('campaign.orgInReview')
-            }
-            onPress={
-              org.verified
-                ? () => navigation.navigate('Org', { orgId: org.id })
-                : undefined
-            }
+            subtitle={t('common.verifiedOrg')}
+            onPress={() => navigation.navigate('Org', { orgId: org.id })}
           />
         </Card>
       )}

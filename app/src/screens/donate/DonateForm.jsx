@@ -19,6 +19,7 @@ import {
   Toggle,
 } from '../../components';
 import useOnline from '../../hooks/useOnline';
+import { stateOf } from '../../services/campaignService';
 import { spacing } from '../../theme';
 import AmountChoice from './AmountChoice';
 import EarlierAttemptNotice from './EarlierAttemptNotice';
@@ -35,7 +36,7 @@ const DonateForm = ({ campaign, earlier, onPay }) => {
   const isOnline = useOnline();
   const form = useDonateForm(campaign, earlier);
   const { amountTzs } = form.clean;
-  const isOpen = campaign.status === 'active' && !campaign.hidden;
+  const isOpen = stateOf(campaign) === 'active';
 
   const footer = (
     <>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice, Screen, Unloaded } from '../../components';
 import useOnline from '../../hooks/useOnline';
 import { useLiveCampaign } from '../../live';
-import { attemptOf, forgetAttempt } from './attempts';
+import { forgetAttemptAt } from './attempts';
 import NotPaid from './NotPaid';
 import ThankYou from './ThankYou';
 import Unavailable from './Unavailable';
@@ -30,7 +30,7 @@ const DonationProgress = ({ attempt, onResend, onStartOver, onSucceeded }) => {
   useLiveCampaign(attempt.body.campaignId);
 
   useEffect(() => {
-    if (SETTLED.includes(donation?.status)) forgetAttempt(attemptOf(donation));
+    if (SETTLED.includes(donation?.status)) forgetAttemptAt(donation);
     if (donation?.status === 'succeeded') onSucceeded?.(donation);
   }, [donation, onSucceeded]);
 

@@ -8,6 +8,14 @@ const RetryActions = ({ onResend, onStartOver }) => {
   const { t } = useTranslation();
   const isOnline = useOnline();
   const resend = useMutation({ mutationFn: onResend });
+  if (!onResend)
+    return (
+      <Button
+        label={t('donate.startOver')}
+        disabled={!isOnline}
+        onPress={onStartOver}
+      />
+    );
   return (
     <>
       <ErrorNotice error={resend.error} />

@@ -10,12 +10,14 @@ import { userStorage } from '../../store/userStorage';
  * @property {object} body
  * @property {number} startedAt
  * @property {string} [donationId] known once the server has answered
- * @property {boolean} [isSetAside] the donor went back to the form, which warns of this attempt
+ * @property {boolean} [isSetAside] the donor is back at the form, which warns of this attempt
  */
 
 const RESUMED_FOR_MS = 30 * MINUTE_MS;
 
 const nameOf = campaignId => `donating:${campaignId}`;
+
+const ageOf = attempt => Date.now() - attempt.startedAt;
 
 export const newAttempt = body => ({
   key: uuid(),
@@ -23,9 +25,9 @@ export const newAttempt = body => ({
   startedAt: Date.now(),
 });
 
+/** Stands for a donation whose key is not on this phone, so it can be followed but not sent again. */
 export const attemptOf = ({
   id,
-  idempotencyKey,
   campaignId,
   amountTzs,
   network,
@@ -33,26 +35,31 @@ export const attemptOf = ({
   anonymous,
   message,
 }) => ({
-  key: idempotencyKey,
   body: { campaignId, amountTzs, network, payerPhone, anonymous, message },
   startedAt: Date.now(),
   donationId: id,
 });
 
+/** Someone who comes back much later means to give again, so an old donation is only mentioned. */
+export const setAsideIfOld = attempt =>
+  attempt.donationId && ageOf(attempt) > RESUMED_FOR_MS
+    ? { ...attempt, isSetAside: true }
+    : attempt;
+
 export const saveAttempt = attempt =>
   userStorage.set(nameOf(attempt.body.campaignId), attempt);
 
-export const forgetAttempt = async ({ key, body }) => {
-  const saved = await userStorage.get(nameOf(body.campaignId));
-  if (saved?.key === key) await userStorage.remove(nameOf(body.campaignId));
+export const removeAttempt = campaignId =>
+  userStorage.remove(nameOf(campaignId));
+
+export const loadAttempt = async campaignId => {
+  const saved = await userStorage.get(nameOf(campaignId));
+  const attempt = saved && setAsideIfOld(saved);
+  return attempt?.isSetAside && ageOf(attempt) > DAY_MS ? null : attempt;
 };
 
-/** Someone who comes back much later means to give again, so an old attempt is only mentioned. */
-export const loadAttempt = async campaignId => {
-  const attempt = await userStorage.get(nameOf(campaignId));
-  if (!attempt?.donationId && !attempt?.isSetAside) return attempt;
-
-  const ageMs = Date.now() - attempt.startedAt;
-  if (ageMs > DAY_MS) return null;
-  return ageMs > RESUMED_FOR_MS ? { ...attempt, isSetAside: true } : attempt;
+export const forgetAttemptAt = async donation => {
+  const saved = await loadAttempt(donation.campaignId);
+  if (saved?.donationId === donation.id)
+    await removeAttempt(donation.campaignId);
 };

@@ -2,10 +2,11 @@ import { useCallback, useEffect, useState } from 'react';
 import { isRefusal } from '../../api';
 import { sendDonation } from '../../services/donationService';
 import {
-  forgetAttempt,
   loadAttempt,
   newAttempt,
+  removeAttempt,
   saveAttempt,
+  setAsideIfOld,
 } from './attempts';
 
 /** The attempt to give to a campaign: undefined while it is read from the phone, null when there is none. */
@@ -13,7 +14,7 @@ const useAttempt = campaignId => {
   const [attempt, setAttempt] = useState();
 
   useEffect(() => {
-    loadAttempt(campaignId).then(setAttempt);
+    if (campaignId) loadAttempt(campaignId).then(setAttempt);
   }, [campaignId]);
 
   const keep = useCallback(next => {
@@ -29,7 +30,7 @@ const useAttempt = campaignId => {
       donation => donation.id,
       async error => {
         if (!isRefusal(error)) return error.details?.donationId;
-        await (attempt ? saveAttempt(attempt) : forgetAttempt(fresh));
+        await (attempt ? saveAttempt(attempt) : removeAttempt(campaignId));
         throw error;
       },
     );
@@ -37,15 +38,28 @@ const useAttempt = campaignId => {
   };
 
   const adopt = useCallback(
-    donation => keep({ ...attempt, donationId: donation.id }),
+    donation => keep(setAsideIfOld({ ...attempt, donationId: donation.id })),
     [attempt, keep],
   );
+
+  const resend = async () => {
+    const donationId = await sendDonation(attempt).then(
+      donation => donation.id,
+      error => {
+        // A first word from the server is progress, even if it is "payment service unavailable".
+        if (!attempt.donationId && error.details?.donationId)
+          return error.details.donationId;
+        throw error;
+      },
+    );
+    await keep({ ...attempt, donationId, startedAt: Date.now() });
+  };
 
   return {
     attempt,
     pay,
     adopt,
-    resend: async () => adopt(await sendDonation(attempt)),
+    resend,
     setAside: () => keep({ ...attempt, isSetAside: true }),
   };
 };
