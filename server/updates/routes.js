@@ -32,7 +32,7 @@ const updateBody = z.object({
   ...fields(updateFields),
   photoKeys: z.array(field(id)).max(LIMITS.updatePhotos).nullish(),
   receipts: z
-    .array(z.object(fields(receiptFields)))
+    .array(z.object(fields({ fileKey: id, ...receiptFields })))
     .max(LIMITS.updateReceipts)
     .nullish(),
 });
