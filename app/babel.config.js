@@ -1,3 +1,4 @@
+const runtime = require('@babel/runtime/package.json');
 const { readBundleSettings } = require('./bundleSettings');
 
 module.exports = api => {
@@ -6,7 +7,13 @@ module.exports = api => {
   const { apiUrl } = readBundleSettings(process.env, { release });
 
   return {
-    presets: ['module:@react-native/babel-preset'],
+    presets: [
+      [
+        'module:@react-native/babel-preset',
+        // Told the runtime's version, Babel imports its newer helpers instead of copying them into each file.
+        { enableBabelRuntime: runtime.version },
+      ],
+    ],
     plugins: [['transform-define', { 'process.env.API_URL': apiUrl }]],
   };
 };

@@ -64,6 +64,16 @@ for (const platform of ['android', 'ios']) {
       },
     );
 
+    // The three @tanstack packages each bring a copy unless their versions match.
+    await t.test("holds one copy of react-query's core", () => {
+      assert.equal(
+        sources.filter(source =>
+          /query-core\/.*\/queryClient\.js$/.test(source),
+        ).length,
+        1,
+      );
+    });
+
     await t.test('talks to API_URL', () => {
       assert.ok(code.includes(`"${API_URL}"`));
     });

@@ -31,7 +31,13 @@ async function findFaults(rules) {
   const unknownIcons = [
     ...document.querySelectorAll('[style*=MaterialDesignIcons]'),
   ].filter(icon => icon.textContent === '?');
+  // A browser draws text outside a <Text>, which has dir="auto". A phone does not.
+  const looseText = [...document.querySelectorAll('div, button')]
+    .filter(element => !element.closest('[dir=auto]'))
+    .flatMap(element => [...element.childNodes])
+    .filter(node => node.nodeType === Node.TEXT_NODE);
   return [
+    ...looseText.map(node => `"${node.data}" is outside a <Text>`),
     ...violations.flatMap(({ id, nodes }) =>
       nodes.map(({ target, any, html }) => {
         const element = document.querySelector(target[0]);
@@ -45,15 +51,18 @@ async function findFaults(rules) {
   ];
 }
 
-/** Fails on a missing label, weak contrast or unknown icon that outlasts a fade. */
-export async function checkAccessibility(page) {
+export async function faultsOf(page) {
   if (await page.evaluate(() => !window.axe)) {
     await page.evaluate(axe.source);
   }
-  await eventually(
-    async () => assert.deepEqual(await page.evaluate(findFaults, RULES), []),
-    { timeoutMs: 15_000 },
-  );
+  return page.evaluate(findFaults, RULES);
+}
+
+/** Fails on a missing label, weak contrast, unknown icon or loose text that outlasts a fade. */
+export async function checkAccessibility(page) {
+  await eventually(async () => assert.deepEqual(await faultsOf(page), []), {
+    timeoutMs: 15_000,
+  });
 }
 
 export async function screenshot(page, file) {

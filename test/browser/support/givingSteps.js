@@ -1,0 +1,36 @@
+import { eventually } from '../../support/eventually.js';
+import { see, tap } from './gestures.js';
+
+export const linkTo = campaign => `bayana://c/${campaign.code}`;
+
+export const amountBox = page =>
+  page.getByRole('textbox', { name: /^(Amount|Kiasi)$/ });
+
+/** From a campaign's page to the moment that Pay has been tapped. */
+export async function payTenThousand(page) {
+  await tap(page, 'Donate');
+  await tap(page, '10,000', 'radio');
+  await tap(page, 'Pay TSh 10,000');
+}
+
+export const seeWaiting = page =>
+  see(page, 'Check your phone to approve the payment');
+
+/** Waits for the campaign's total, which counts up, to come to rest at this. */
+export const seeRaised = (page, text) =>
+  page
+    .getByTestId('raised')
+    .and(page.getByText(text, { exact: true }))
+    .filter({ visible: true })
+    .waitFor();
+
+export const promptsTo = (bayana, phone) =>
+  bayana.aggregator.payments({ kind: 'collection', phone });
+
+/** The reference of the prompt that waits on this phone. */
+export const waitingPrompt = (bayana, phone) =>
+  eventually(
+    () =>
+      promptsTo(bayana, phone).findLast(({ status }) => status === 'pending')
+        ?.reference ?? null,
+  );
