@@ -63,6 +63,10 @@ export const PROBLEMS = {
     en: `The maximum is ${formatTzs(maxTzs)}.`,
     sw: `Kiasi cha juu ni ${formatTzs(maxTzs)}.`,
   }),
+  amount_over_balance: ({ availableTzs }) => ({
+    en: `That is more than the available balance of ${formatTzs(availableTzs)}.`,
+    sw: `Kiasi hiki kinazidi salio lililopo la ${formatTzs(availableTzs)}.`,
+  }),
   phone_format: () => ({
     en: 'Enter a mobile number in digits, like 07XX XXX XXX.',
     sw: 'Weka namba ya simu kwa tarakimu, kama 07XX XXX XXX.',
@@ -78,6 +82,10 @@ export const PROBLEMS = {
   phone_landline: () => ({
     en: 'This looks like a landline. A mobile number starts with 06 or 07.',
     sw: 'Hii inaonekana ni simu ya mezani. Namba ya mkononi huanza na 06 au 07.',
+  }),
+  phone_same: () => ({
+    en: 'This is already your number.',
+    sw: 'Hii tayari ni namba yako.',
   }),
   code_format: () => ({
     en: 'Enter the 6 digits from the text message.',

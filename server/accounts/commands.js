@@ -2,7 +2,7 @@ import { InvalidArgumentError } from 'commander';
 import { parsePhone } from '#core/phones.js';
 import { describeProblem } from '#core/problems.js';
 import { withServices } from '../cli/index.js';
-import { listStaff, setRole } from './operator.js';
+import { listStaff, moveAccount, setRole } from './operator.js';
 
 function readPhone(input) {
   const { value, problem } = parsePhone(input);
@@ -43,4 +43,25 @@ function addStaffCommands(program) {
     .action(withServices([], printStaff));
 }
 
-export const commands = [addStaffCommands];
+async function move({ db }, oldPhone, newPhone) {
+  const wallets = await moveAccount(db, oldPhone, newPhone);
+  console.log(
+    `The account is now on ${newPhone}, and every device is signed out.`,
+  );
+  if (wallets.length > 0)
+    console.log('Check with its owner that these wallets are still theirs:');
+  for (const { network, phone, accountName, createdAt } of wallets)
+    console.log(`  ${network}  ${phone}  ${accountName}  added ${createdAt}`);
+}
+
+const addAccountCommands = program =>
+  program
+    .command('account')
+    .description('help someone who has lost their SIM')
+    .command('move')
+    .description('give an account a new number, and sign every device out')
+    .argument('<old>', 'the number that it has', readPhone)
+    .argument('<new>', 'the number to give it', readPhone)
+    .action(withServices([], move));
+
+export const commands = [addStaffCommands, addAccountCommands];

@@ -1,6 +1,17 @@
 import { logAction } from '../actions/index.js';
 import { locked, lockKeys, write } from '../db/index.js';
 import { OperatorError } from '../OperatorError.js';
+import { walletsOf } from '../wallets/index.js';
+import { setNumber } from './changeNumber.js';
+import { eraseAccount } from './erase.js';
+
+const SIGNS_OF_USE = {
+  donations: 'donorId',
+  campaigns: 'ownerId',
+  orgs: 'ownerId',
+  wallets: 'userId',
+  reports: 'reporterId',
+};
 
 /** The account on each number, if any, held until the transaction ends. The first must exist. */
 async function holdAccountsOn(trx, phones) {
@@ -35,3 +46,40 @@ export const setRole = (db, phone, role) =>
 
 export const listStaff = db =>
   db('users').where({ role: 'staff' }).orderBy('serial');
+
+async function isUnused(trx, { id, role }) {
+  for (const [table, column] of Object.entries(SIGNS_OF_USE)) {
+    if (await trx(table).where(column, id).first('id')) return false;
+  }
+  return role !== 'staff';
+}
+
+/**
+ * For a lost SIM. Its owner has often signed in with the new number before asking for help, so an
+ * unused account there gives way. Resolves to the wallets, which the finder may have added to.
+ */
+export const moveAccount = (db, oldPhone, newPhone) =>
+  write(db, async trx => {
+    if (oldPhone === newPhone)
+      throw new OperatorError('The two numbers are the same.');
+    const [account, occupant] = await holdAccountsOn(trx, [oldPhone, newPhone]);
+    if (occupant) {
+      if (!(await isUnused(trx, occupant))) {
+        throw new OperatorError(
+          `${newPhone} has an account that is in use. Its holder must first delete it in the app.`,
+        );
+      }
+      await eraseAccount(trx, occupant);
+      await logAction(trx, {
+        actorId: null,
+        action: 'account.delete',
+        targetId: occupant.id,
+      });
+    }
+    await setNumber(trx, account, newPhone, {
+      actorId: null,
+      action: 'account.move',
+    });
+    await trx('devices').where({ userId: account.id }).del();
+    return walletsOf(trx, account).orderBy('serial');
+  });

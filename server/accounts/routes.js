@@ -1,6 +1,9 @@
 import { z } from 'zod';
 import { code, name, optional, phone, profileFields } from '#core/fields.js';
-import { fields, paging } from '../http/index.js';
+import { fields, paging, wholeList } from '../http/index.js';
+import { askToChangeNumber, changeNumber } from './changeNumber.js';
+import { copyOfData } from './dataCopy.js';
+import { deleteAccount, deletionBlockers } from './deletion.js';
 import { listDevices, removeDevice } from './devices.js';
 import { editProfile, findAccount, presentUser } from './profile.js';
 import { sendSignInCode, signIn } from './signIn.js';
@@ -73,5 +76,47 @@ export const routes = [
     access: 'user',
     status: 204,
     handle: ({ user, params }, { db }) => removeDevice(db, user, params.id),
+  },
+  {
+    method: 'post',
+    path: '/me/phone',
+    summary:
+      'Start a change of number, by texting a code to the old one and to the new',
+    access: 'user',
+    body: z.object(fields({ phone })),
+    status: 202,
+    handle: ({ user, body, req }, services) =>
+      askToChangeNumber(services, user, { ...body, ip: req.ip }),
+  },
+  {
+    method: 'post',
+    path: '/me/phone/verify',
+    summary: 'Finish a change of number, with both codes',
+    access: 'user',
+    body: z.object(fields({ phone, code, oldCode: code })),
+    handle: ({ user, body }, services) => changeNumber(services, user, body),
+  },
+  {
+    method: 'get',
+    path: '/me/export',
+    summary: 'Everything held about the user',
+    access: 'user',
+    handle: ({ user }, services) => copyOfData(services, user),
+  },
+  {
+    method: 'get',
+    path: '/me/deletion-blockers',
+    summary: 'The campaigns whose money keeps the account from being deleted',
+    access: 'user',
+    handle: async ({ user }, { db }) =>
+      wholeList(await deletionBlockers(db, user)),
+  },
+  {
+    method: 'delete',
+    path: '/me',
+    summary: 'Delete the account, keeping amounts and references',
+    access: 'user',
+    status: 204,
+    handle: ({ user }, { db }) => deleteAccount(db, user),
   },
 ];

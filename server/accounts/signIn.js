@@ -45,14 +45,12 @@ async function addDevice(trx, settings, { phone, deviceName, language }) {
 }
 
 export async function signIn({ db, settings }, { phone, code, ...device }) {
-  const { refused, session } = await write(db, async trx => {
-    const refusal = await redeemCodes(trx, settings, {
+  const outcome = await write(db, async trx => {
+    const refused = await redeemCodes(trx, settings, {
       code: { purpose: 'signIn', phone, code },
     });
-    return refusal
-      ? { refused: refusal }
-      : { session: await addDevice(trx, settings, { phone, ...device }) };
+    return refused ?? addDevice(trx, settings, { phone, ...device });
   });
-  if (refused) throw refused;
-  return session;
+  if (outcome instanceof Error) throw outcome;
+  return outcome;
 }

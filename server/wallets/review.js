@@ -47,6 +47,7 @@ export const walletReview = {
         userId: wallet.userId,
         type: isApproved ? 'wallet.approved' : 'wallet.rejected',
         targetId: id,
+        reason: outcome.rejectReason,
       },
     ]);
     return presentWallet({ ...wallet, ...outcome });

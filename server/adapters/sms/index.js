@@ -1,4 +1,5 @@
 import { loadAdapter } from '../loadAdapter.js';
+import { withinTime } from '../withinTime.js';
 import { createHttpSms } from './http.js';
 import { isHttp } from './settings.js';
 
@@ -13,13 +14,8 @@ export async function openSms(settings, env) {
 
   return {
     send: ({ to, text }) =>
-      new Promise((resolve, reject) => {
-        const signal = AbortSignal.timeout(settings.SMS_TIMEOUT_MS);
-        signal.addEventListener('abort', () => reject(signal.reason));
-        Promise.resolve(adapter.send({ to, text, signal })).then(
-          resolve,
-          reject,
-        );
-      }),
+      withinTime(settings.SMS_TIMEOUT_MS, signal =>
+        adapter.send({ to, text, signal }),
+      ),
   };
 }
