@@ -72,7 +72,7 @@ export const NOTIFICATIONS = {
   }),
   'campaign.ended': () => ({
     en: 'Your campaign has ended. You can still withdraw and post receipts',
-    sw: 'Kampeni yako imemalizika. Bado unaweza kutoa pesa na kuweka risiti',
+    sw: 'Kampeni yako imeisha. Bado unaweza kutoa pesa na kuweka risiti',
   }),
   'org.approved': () => ({
     en: 'Your NGO was approved and verified',
@@ -91,8 +91,8 @@ export const NOTIFICATIONS = {
     sw: 'Shirika lako linaonekana tena',
   }),
   'wallet.added': () => ({
-    en: 'A payout wallet was added to your account',
-    sw: 'Pochi ya kupokea pesa imeongezwa kwenye akaunti yako',
+    en: 'A payout wallet was added to your account. If it is not yours, remove it',
+    sw: 'Pochi ya kupokea pesa imeongezwa kwenye akaunti yako. Kama si yako, iondoe',
   }),
   'wallet.approved': () => ({
     en: 'Your payout wallet was verified',

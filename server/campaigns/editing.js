@@ -6,7 +6,8 @@ import {
 } from '#core/campaigns.js';
 import { changesTo } from '../changesTo.js';
 import { now } from '../clock.js';
-import { lockKeys, newId } from '../db/index.js';
+import { newId } from '../db/index.js';
+import { holdAccount } from '../holdAccount.js';
 import { errors, findRepeat, invalid, refusal } from '../http/index.js';
 import { attachMedia } from '../media/index.js';
 import { searchTextOf } from '../search/index.js';
@@ -48,7 +49,7 @@ export async function createCampaign(
   { draft, photoKeys = [], ...fields },
   idempotency,
 ) {
-  await lockKeys(trx, [`user:${user.id}`]);
+  await holdAccount(trx, user);
   const earlier = await findRepeat(
     trx('campaigns').where({ ownerId: user.id }),
     idempotency,

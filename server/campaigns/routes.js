@@ -3,6 +3,7 @@ import { wasApproved } from '#core/campaigns.js';
 import * as rules from '#core/fields.js';
 import { LIMITS } from '#core/limits.js';
 import { write } from '../db/index.js';
+import { holdAccount } from '../holdAccount.js';
 import { field, fields, flag, paging, withStatus } from '../http/index.js';
 import { findOwnCampaign, isPastEndDate } from './access.js';
 import { readDetail, replyWithDetail } from './detail.js';
@@ -27,6 +28,7 @@ const ownersRoute = ({ change, ...route }) => ({
   ...route,
   async handle({ params, body, user }, services) {
     await write(services.db, async trx => {
+      await holdAccount(trx, user);
       const campaign = await findOwnCampaign(trx, params.id, user);
       const hasEnded = wasApproved(campaign.status) && isPastEndDate(campaign);
       await change(

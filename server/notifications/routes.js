@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import { id, oneOf, text } from '#core/fields.js';
-import { lockKeys, write } from '../db/index.js';
-import { errors, field, fields, paging, readPage } from '../http/index.js';
-import { sha256 } from '../sha256.js';
 import { now } from '../clock.js';
+import { lockKeys, write } from '../db/index.js';
+import { holdAccount } from '../holdAccount.js';
+import { field, fields, paging, readPage } from '../http/index.js';
+import { sha256 } from '../sha256.js';
 import { notificationsQuery, presentNotification } from './present.js';
 
 const MOST_IDS = 1000;
@@ -13,15 +14,11 @@ const unreadOf = (db, user) =>
   db('notifications').where({ userId: user.id, readAt: null });
 
 /** A token belongs to whoever last signed in on its phone, and a device has one token. */
-async function savePushToken(
-  trx,
-  { id: userId, deviceId },
-  { token, platform },
-) {
+async function savePushToken(trx, user, { token, platform }) {
+  const { id: userId, deviceId } = user;
   const tokenSha256 = sha256(token);
-  await lockKeys(trx, [`user:${userId}`, `pushToken:${tokenSha256}`]);
-  if (!(await trx('devices').where({ id: deviceId }).forShare().first('id')))
-    throw errors.unauthenticated();
+  await holdAccount(trx, user);
+  await lockKeys(trx, [`pushToken:${tokenSha256}`]);
   await trx('pushTokens').where({ deviceId }).orWhere({ tokenSha256 }).delete();
   await trx('pushTokens').insert({
     deviceId,

@@ -1,6 +1,7 @@
 import { changesTo } from '../changesTo.js';
 import { now } from '../clock.js';
 import { locked, newId } from '../db/index.js';
+import { holdAccount } from '../holdAccount.js';
 import { errors, invalid } from '../http/index.js';
 import { attachMedia } from '../media/index.js';
 import { keepIndexed, searchTextOf } from '../search/index.js';
@@ -32,6 +33,7 @@ async function takeLinks(trx, org, { logoKey, generalCampaignId }) {
 }
 
 export async function registerOrg(trx, user, fields) {
+  await holdAccount(trx, user);
   const createdAt = now();
   const org = {
     ...fields,
@@ -49,6 +51,7 @@ export async function registerOrg(trx, user, fields) {
 }
 
 export async function editOrg(trx, id, user, fields) {
+  await holdAccount(trx, user);
   const org = await findVisibleOrg(trx, id, user);
   if (org.ownerId !== user.id) throw errors.forbidden();
 

@@ -1,6 +1,7 @@
 import { LIMITS } from '#core/limits.js';
 import { now } from '../clock.js';
 import { newId } from '../db/index.js';
+import { holdAccount } from '../holdAccount.js';
 import { errors, readPage } from '../http/index.js';
 import { hide } from './hiding.js';
 import { holdCampaign, releaseCampaign } from './holds.js';
@@ -32,6 +33,7 @@ const presentReport = row => ({
 
 /** A person has one open report on a thing, so counting reports counts people. */
 export async function fileReport(trx, user, { targetType, targetId, reason }) {
+  await holdAccount(trx, user);
   const target = await TARGETS[targetType].lock(trx, targetId, user);
   if (target.hiddenAt) throw errors.wrongState();
   const earlier = await waiting(trx)
