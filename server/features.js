@@ -1,5 +1,5 @@
 import * as accounts from './accounts/index.js';
-import * as actions from './actions/index.js';
+import * as audit from './audit/index.js';
 import * as campaigns from './campaigns/index.js';
 import * as documents from './documents/index.js';
 import * as donations from './donations/index.js';
@@ -33,12 +33,12 @@ const FEATURES = [
   documents,
   pages,
   review,
-  actions,
+  audit,
   operations,
 ];
 
 const gather = part => FEATURES.flatMap(feature => feature[part] ?? []);
 
-export const routes = gather('routes');
+export const routes = operations.withDescription(gather('routes'));
 export const jobs = gather('jobs');
 export const commands = gather('commands');

@@ -7,6 +7,7 @@ import { jobs, routes } from './features.js';
 import { createApp } from './http/index.js';
 import { startJobs } from './jobs/index.js';
 import { startLive } from './live/index.js';
+import { startMonitoring } from './operations/index.js';
 import { OperatorError } from './OperatorError.js';
 import { EVERY_NEED, openServices } from './services.js';
 
@@ -30,11 +31,15 @@ async function finishRequests(server, inFlight) {
   server.closeAllConnections();
 }
 
-/** Migrates, then serves and runs the jobs. `stop()` finishes what was taken first. */
-export async function startServer(env) {
-  const services = await openServices(env, EVERY_NEED);
+async function serve(services) {
   const { HOST, PORT } = services.settings;
-  const { app, inFlight } = createApp(services, { routes, authenticate });
+  const monitoring = await startMonitoring(services, () => live.socketCount());
+  const { onAnswered } = monitoring;
+  const { app, inFlight } = createApp(services, {
+    routes,
+    authenticate,
+    onAnswered,
+  });
 
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, app);
   try {
@@ -43,7 +48,7 @@ export async function startServer(env) {
       'listening',
     );
   } catch (error) {
-    await services.db.destroy();
+    monitoring.stop();
     throw new OperatorError(
       `HOST ${HOST} and PORT ${PORT} cannot be listened on: ${error.code}`,
     );
@@ -60,7 +65,17 @@ export async function startServer(env) {
         live.stop(),
         stopJobs(),
       ]);
+      monitoring.stop();
       await services.db.destroy();
     },
   };
+}
+
+/** Migrates, then serves and runs the jobs. `stop()` finishes what was taken first. */
+export async function startServer(env) {
+  const services = await openServices(env, EVERY_NEED);
+  return serve(services).catch(async error => {
+    await services.db.destroy();
+    throw error;
+  });
 }

@@ -54,7 +54,8 @@ export const databaseSettings = () => ({
 export const serverSettings = () => ({
   HOST: setting.text().default('127.0.0.1'),
   PORT: setting.whole(0, 65_535).default(3000),
-  METRICS_PORT: setting.whole(0, 65_535).optional(),
+  METRICS_HOST: setting.text().default('127.0.0.1'),
+  METRICS_PORT: setting.whole(1, 65_535).optional(),
   PUBLIC_URL: setting.baseUrl(),
   APP_DOWNLOAD_URL: setting.url().optional(),
   SUPPORT_CONTACT: setting.text().optional(),

@@ -23,7 +23,10 @@ export async function readPromptAllowance(trx, settings, requests) {
       .select({ holder: column })
       .count({ count: '*' })
       .min({ oldestAt: 'createdAt' });
-  const rows = await unpaidBy('donorId').unionAll(unpaidBy('payerPhone'));
+  const rows = await trx.unionAll([
+    unpaidBy('donorId'),
+    unpaidBy('payerPhone'),
+  ]);
   const unpaid = new Map(rows.map(row => [row.holder, row]));
 
   return ({ donorId, payerPhone }) => {

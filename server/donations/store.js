@@ -1,7 +1,7 @@
 import { acceptsDonations } from '../campaigns/index.js';
 import { now, secondsFromNow } from '../clock.js';
 import { insertRows, lockKeys, newId, updateRows, write } from '../db/index.js';
-import { idempotencyConflict } from '../http/index.js';
+import { errors, idempotencyConflict } from '../http/index.js';
 import {
   callLeaseS,
   newReference,
@@ -50,6 +50,11 @@ export function storeDonations({ db, settings }, requests, limits) {
         ),
       'id',
     );
+    // An account deleted since its request was admitted must not get a number stored again.
+    const goneIds = await trx('users')
+      .whereIn('id', every('donorId'))
+      .whereNotNull('deletedAt')
+      .pluck('id');
     const takePrompt = await readPromptAllowance(trx, settings, requests);
 
     const createdAt = now();
@@ -97,6 +102,7 @@ export function storeDonations({ db, settings }, requests, limits) {
     }
 
     const results = requests.map(request => {
+      if (goneIds.includes(request.donorId)) return errors.unauthenticated();
       const campaign = campaigns.get(request.campaignId);
       const earlier = known.get(request.idempotencyKey);
       return earlier

@@ -10,20 +10,18 @@ import { serveRoute } from './route.js';
 const MOST_IN_FLIGHT = 5000;
 
 /**
- * @param {{routes: import('./route.js').Route[], authenticate: Function, onAnswered?: Function}} api
+ * @param {{routes: import('./route.js').Route[], authenticate: Function, onAnswered: Function}} api
  * @returns {{app: express.Express, inFlight: () => number}}
  */
 export function createApp(services, { routes, authenticate, onAnswered }) {
   const context = { services, admit: createAdmission(services, authenticate) };
   let inFlight = 0;
 
-  const handlerOf = route => async (req, res) => {
-    if (onAnswered) {
-      const startedAt = performance.now();
-      res.on('finish', () =>
-        onAnswered(route, res.statusCode, performance.now() - startedAt),
-      );
-    }
+  const handlerOf = (route, name) => async (req, res) => {
+    const startedAt = performance.now();
+    res.on('finish', () =>
+      onAnswered(name, res.statusCode, performance.now() - startedAt),
+    );
     // Webhooks have a queue of their own, so a crowd of readers cannot keep money out.
     if (inFlight >= MOST_IN_FLIGHT && route.access !== 'machine')
       throw new Overloaded();
@@ -58,7 +56,7 @@ export function createApp(services, { routes, authenticate, onAnswered }) {
     app[route.method](
       route.path,
       route.produces ? forBrowsers : [],
-      handlerOf(route),
+      handlerOf(route, `${route.method.toUpperCase()} ${route.path}`),
     );
   }
   app.use(() => {

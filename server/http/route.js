@@ -16,6 +16,7 @@ import { validate } from './validation.js';
  *   on who asks
  * @property {import('zod').ZodObject} [query]
  * @property {import('zod').ZodObject} [body] without one, the body is left unread for `handle`
+ * @property {Record<string, import('zod').ZodType>} [consumes] describes such a body, by media type
  * @property {'required' | 'optional'} [idempotency]
  * @property {number} [status] 200 unless given; 204 sends nothing
  * @property {string} [produces] the media type, when `handle` writes to `res` itself

@@ -4,7 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 /**
  * @typedef {object} Job
  * @property {string} name
- * @property {(services: object) => Promise<boolean | void>} run does a bounded piece of the work
+ * @property {(services: object, stopping: AbortSignal) => Promise<boolean | void>} run does a bounded piece of the work
  *   that rows in the database call for, and returns true if more is waiting
  */
 

@@ -1,3 +1,9 @@
+import { backupCommand, restoreCommand } from './backup.js';
+import { checkAdapterCommand } from './checkAdapter.js';
 import { healthRoute } from './health.js';
 
+export { startMonitoring } from './monitoring.js';
+export { withDescription } from './openapi.js';
+
 export const routes = [healthRoute];
+export const commands = [backupCommand, restoreCommand, checkAdapterCommand];

@@ -1,5 +1,6 @@
 import { promisify } from 'node:util';
 import express from 'express';
+import { paymentSchema } from '../adapters/aggregator/index.js';
 import { errors, prepareJson, refusal } from '../http/index.js';
 import { WEBHOOK_PATH } from '../networks/index.js';
 import { settlePayment } from './settle.js';
@@ -25,6 +26,7 @@ export const webhookRoute = {
   summary:
     "Takes the aggregator's signed report of one payment, and answers once it is durable",
   access: 'machine',
+  consumes: { 'application/json': paymentSchema },
   async handle({ req, res }, services) {
     await readBytes(req, res);
     const request = { headers: req.headers, body: req.body ?? Buffer.alloc(0) };

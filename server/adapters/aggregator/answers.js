@@ -27,7 +27,7 @@ const shillings = amount.pipe(z.int().nonnegative());
 
 const orNull = schema => schema.nullish().transform(value => value || null);
 
-const payment = z.object({
+export const payment = z.object({
   kind: z.enum(['collection', 'payout']),
   reference: identifier,
   providerRef: orNull(identifier),

@@ -4,6 +4,7 @@ import { loadAdapter } from '../loadAdapter.js';
 import { AGGREGATOR_METHODS, guardAggregator } from './guard.js';
 import { createHttpAggregator } from './http.js';
 
+export { payment as paymentSchema } from './answers.js';
 export { OutcomeUnknown } from './guard.js';
 
 const isHttp = ({ AGGREGATOR_ADAPTER = 'http' }) =>
