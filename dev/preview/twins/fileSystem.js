@@ -48,6 +48,8 @@ export const fileSystem = {
       })),
     );
   },
+  read: async (path, length, position) =>
+    toBase64((await disk.read(path)).slice(position, position + length)),
   readFile: async path => toBase64(await disk.read(path)),
   writeFile: (path, base64) => disk.write(path, fromBase64(base64)),
 };

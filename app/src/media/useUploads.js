@@ -1,0 +1,46 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useShallow } from 'zustand/react/shallow';
+import useOnline from '../hooks/useOnline';
+import { ensureUpload, isUploaded, useTransfers } from './uploads';
+
+// Progress is left out, so that it redraws a file's tile and not the whole form.
+const outcomeIn = transfer =>
+  transfer?.progress === undefined ? transfer : undefined;
+
+/**
+ * Uploads a form's attachments and writes their keys into its value. Call it where the form
+ * lives. Until `isReady`, `problem` says why the form cannot be sent.
+ */
+const useUploads = (attachments, onChange) => {
+  const { t } = useTranslation();
+  const isOnline = useOnline();
+  const outcomes = useTransfers(
+    useShallow(all => attachments.map(({ id }) => outcomeIn(all[id]))),
+  );
+
+  useEffect(() => {
+    if (isOnline) attachments.forEach(ensureUpload);
+  }, [attachments, isOnline]);
+
+  useEffect(() => {
+    const hasNewKey = (each, at) =>
+      !isUploaded(each) && isUploaded(outcomes[at]);
+    if (attachments.some(hasNewKey)) {
+      onChange(
+        attachments.map((each, at) =>
+          hasNewKey(each, at) ? { ...each, ...outcomes[at] } : each,
+        ),
+      );
+    }
+  }, [attachments, outcomes, onChange]);
+
+  if (attachments.every(isUploaded)) return { isReady: true };
+  const hasFailed = outcomes.some(outcome => outcome?.error);
+  return {
+    isReady: false,
+    problem: hasFailed ? t('media.wait.failed') : t('media.wait.uploading'),
+  };
+};
+
+export default useUploads;
