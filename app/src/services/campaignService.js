@@ -5,7 +5,7 @@ import { api, listQuery, recordQuery } from '../api';
 
 const FEATURED_COUNT = 5;
 
-const TOTALS_FIELDS = Object.keys(totalsOf(EMPTY_HEAD));
+const TOTALS_FIELDS = [...Object.keys(totalsOf(EMPTY_HEAD)), 'donorCount'];
 
 /** The status, or `hidden`: the one case in which a campaign's own donor is sent only its ledger. */
 export const stateOf = ({ status, hidden, view, viewer }) =>

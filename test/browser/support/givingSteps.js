@@ -1,7 +1,17 @@
 import { eventually } from '../../support/eventually.js';
-import { see, tap } from './gestures.js';
+import { openLink, see, tap } from './gestures.js';
 
 export const linkTo = campaign => `bayana://c/${campaign.code}`;
+
+/** A new donor's phone, on the campaign's page. A restart brings it back to Home. */
+export async function openAsDonor(t, bayana, campaign, options) {
+  const donor = await bayana.signIn({ displayName: 'Test Donor' });
+  const page = await bayana.openPhone(t, { as: donor, ...options });
+  await see(page, 'Recent campaigns');
+  await openLink(page, linkTo(campaign));
+  await see(page, campaign.story);
+  return { donor, page };
+}
 
 export const amountBox = page =>
   page.getByRole('textbox', { name: /^(Amount|Kiasi)$/ });
