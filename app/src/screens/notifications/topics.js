@@ -19,10 +19,10 @@ const TOPICS = {
     route: ['Receipt', { donationId: targetId }],
     paths: ['/me/donations', `/donations/${targetId}`],
   }),
-  campaign: aboutCampaign('bullhorn-variant-outline', 'Campaign'),
+  campaign: aboutCampaign('bullhorn-variant-outline', 'Dashboard'),
   update: aboutCampaign('newspaper-variant-outline', 'Campaign', 'updates'),
   receipt: aboutCampaign('receipt-text-outline', 'Campaign', 'updates'),
-  withdrawal: aboutCampaign('cash-fast', 'Dashboard'),
+  withdrawal: aboutCampaign('cash-fast', 'Dashboard', 'withdrawals'),
   // A file that is on no campaign is an NGO's logo.
   media: notification => ({
     ...aboutCampaign('image-off-outline', 'Campaign')(notification),
