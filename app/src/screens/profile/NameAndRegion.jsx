@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import { RegionField, TextField } from '../../components';
+
+const NameAndRegion = ({ form }) => {
+  const { t } = useTranslation();
+  return (
+    <>
+      <TextField
+        {...form.field('displayName')}
+        label={t('profile.details.name')}
+        hint={t('profile.details.nameHint')}
+        autoCapitalize="words"
+        autoComplete="name"
+      />
+      <RegionField {...form.field('region')} />
+    </>
+  );
+};
+
+export default NameAndRegion;
