@@ -44,15 +44,28 @@ const phoneNavigation = {
   },
 };
 
+// As in Metro, the PushChannel finds its libraries among the app's.
+const appLibraries = {
+  name: 'app-libraries',
+  enforce: 'pre',
+  resolveId: {
+    filter: { id: /^[@a-z]/ },
+    handler(name, importer, options) {
+      return importer?.includes('/dev/push/')
+        ? this.resolve(name, here('../../app/index.js'), options)
+        : null;
+    },
+  },
+};
+
 /** Vite's settings for running app/ in a browser, as a dev server or as a static build. */
 export const viteConfig = ({ development }) => ({
   configFile: false,
   root: here('.'),
   base: APP_PATH,
-  cacheDir: here('../../node_modules/.vite'),
   logLevel: 'error',
   clearScreen: false,
-  plugins: [librariesWithJsx, phoneNavigation, react()],
+  plugins: [librariesWithJsx, phoneNavigation, appLibraries, react()],
   define: {
     global: 'globalThis',
     __DEV__: String(development),

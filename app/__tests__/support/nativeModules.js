@@ -29,3 +29,8 @@ jest.mock('react-native-keychain', () => {
     }),
   };
 });
+
+// Enough of each remaining native half for its library to load. A test that calls one mocks the library.
+for (const name of ['ReactNativeFs', 'RNDocumentPicker', 'RNShare']) {
+  require('react-native').NativeModules[name] = { getConstants: () => ({}) };
+}

@@ -41,3 +41,12 @@ const DateTimePicker = ({
 };
 
 export default DateTimePicker;
+
+// As in the library, Android's dialog is exported everywhere and opens nowhere else.
+const unsupported = () =>
+  console.error('DateTimePickerAndroid opens only on Android.');
+
+export const DateTimePickerAndroid = {
+  open: unsupported,
+  dismiss: unsupported,
+};

@@ -93,4 +93,5 @@ export const transfers = {
   onUploadProgress: subscribeTo('uploadProgress'),
   onDownloadBegin: subscribeTo('downloadBegin'),
   onDownloadProgress: subscribeTo('downloadProgress'),
+  onDownloadResumable: subscribeTo('downloadResumable'),
 };
