@@ -1,4 +1,5 @@
 import { secondsSince } from '../clock.js';
+import { keyAsSent } from '../http/index.js';
 import { coverUrl } from '../media/index.js';
 
 const receiptOf = (settings, { code, seq, hash }) => ({
@@ -22,6 +23,7 @@ export const presentDonation = (settings, row) => ({
   reason: row.reason,
   reference: row.reference,
   providerRef: row.providerRef,
+  idempotencyKey: keyAsSent(row.idempotencyKey),
   createdAt: row.createdAt,
   settledAt: row.settledAt,
   expiresAt: row.expiresAt,

@@ -1,8 +1,16 @@
 import { z } from 'zod';
-import { donationFields, id } from '#core/fields.js';
+import { donationFields, id, optional } from '#core/fields.js';
 import { findOwnCampaign, presentTotals } from '../campaigns/index.js';
 import { snapshot } from '../db/index.js';
-import { field, fields, paging, readPage, withStatus } from '../http/index.js';
+import {
+  field,
+  fields,
+  keyRule,
+  paging,
+  readPage,
+  storedKey,
+  withStatus,
+} from '../http/index.js';
 import { donate } from './donate.js';
 import { presentDonation } from './present.js';
 import { donationsWithCampaign, findOwnDonation } from './queries.js';
@@ -59,16 +67,25 @@ export const routes = [
     path: '/me/donations',
     summary: "The user's donations, with their totals on the first page",
     access: 'user',
-    query: z.object(paging),
+    query: z.object({
+      ...paging,
+      campaignId: field(optional(id)),
+      idempotencyKey: field(optional(keyRule)),
+    }),
     async handle({ query, user }, { db, settings }) {
-      const page = await readPage(
-        donationsWithCampaign(db).where({ donorId: user.id }),
-        query,
-        {
-          by: ['donations.serial'],
-          present: row => presentDonation(settings, row),
-        },
-      );
+      const { campaignId, idempotencyKey } = query;
+      const donations = donationsWithCampaign(db).where({
+        donorId: user.id,
+        ...(campaignId && { campaignId }),
+        // After a lost reply, this tells the app what became of a request without prompting anyone.
+        ...(idempotencyKey && {
+          'donations.idempotencyKey': storedKey(user, idempotencyKey),
+        }),
+      });
+      const page = await readPage(donations, query, {
+        by: ['donations.serial'],
+        present: row => presentDonation(settings, row),
+      });
       return query.cursor
         ? page
         : { ...page, totals: await givingTotals(db, user.id) };

@@ -38,6 +38,8 @@ export function storeDonations({ db, settings }, requests, limits) {
     const campaigns = indexBy(
       await trx('campaigns')
         .whereIn('id', every('campaignId'))
+        // Waits for an owner's deletion, but not for credits.
+        .forKeyShare()
         .select(
           'id',
           'code',
@@ -68,7 +70,7 @@ export function storeDonations({ db, settings }, requests, limits) {
 
     function repeat(request, campaign, donation) {
       if (donation.requestHash !== request.requestHash)
-        return idempotencyConflict();
+        return idempotencyConflict({ id: donation.id });
       if (
         donation.status !== 'initiated' ||
         donation.promptingUntil > createdAt

@@ -9,12 +9,12 @@ export const idempotencyConflict = refusal(409, 'idempotency_conflict', {
   sw: 'Idempotency-Key hii imeshatumika kwa ombi tofauti.',
 });
 
-const digest = value => sha256(value).slice(0, 32);
+/** Keys are per user. */
+export const storedKey = (user, key) => `${user.id}:${key}`;
 
-/**
- * The two columns that a record stores to recognise a repeat of the request that made it. Both
- * are digests, and the second is salted with the key, so neither gives away a payer's number.
- */
+export const keyAsSent = stored => stored.slice(stored.indexOf(':') + 1);
+
+/** The two columns that a record stores to recognise a repeat of the request that made it. */
 export function idempotencyOf({ req, user, body }, { isRequired }) {
   const header = req.headers['idempotency-key'];
   if (header === undefined && !isRequired)
@@ -23,12 +23,12 @@ export function idempotencyOf({ req, user, body }, { isRequired }) {
   const { value: key, problem } = keyRule(header);
   if (problem) throw invalid({ 'Idempotency-Key': problem });
   const request = JSON.stringify(
-    [key, req.params, body],
+    [req.params, body],
     (_name, value) => value ?? undefined,
   );
   return {
-    idempotencyKey: digest(`${user.id}:${key}`),
-    requestHash: digest(request),
+    idempotencyKey: storedKey(user, key),
+    requestHash: sha256(request).slice(0, 32),
   };
 }
 
@@ -41,6 +41,6 @@ export async function findRepeat(query, { idempotencyKey, requestHash }) {
   const earlier =
     idempotencyKey && (await query.where({ idempotencyKey }).first());
   if (earlier && earlier.requestHash !== requestHash)
-    throw idempotencyConflict();
+    throw idempotencyConflict({ id: earlier.id });
   return earlier || null;
 }

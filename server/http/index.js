@@ -1,6 +1,12 @@
 export { createApp } from './app.js';
 export { ApiError, errors, invalid, refusal, REFUSALS } from './errors.js';
-export { findRepeat, idempotencyConflict, keyRule } from './idempotency.js';
+export {
+  findRepeat,
+  idempotencyConflict,
+  keyAsSent,
+  keyRule,
+  storedKey,
+} from './idempotency.js';
 export {
   decodeCursor,
   emptyPage,

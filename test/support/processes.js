@@ -57,11 +57,11 @@ export async function spawnServer(env, { command = [COMMAND, 'serve'] } = {}) {
  * below those that the system hands out, so only another test can hold one.
  */
 export async function onFreePort(start) {
-  for (;;) {
+  for (let triesLeft = 5; ; triesLeft -= 1) {
     try {
       return await start(randomInt(11_000, 32_000));
     } catch (error) {
-      if (!error.message.includes('EADDRINUSE')) throw error;
+      if (triesLeft === 0 || !error.message.includes('EADDRINUSE')) throw error;
     }
   }
 }
