@@ -103,20 +103,18 @@ export async function eraseAccount(trx, { id, phone }) {
     .update({ searchText: '', logoKey: null });
   await trx('donations')
     .where({ donorId: id })
-    .update({ payerPhone: null, message: null });
+    .update({ payerPhone: null, message: null, requestHash: null });
   // They may have paid for someone else. A prompt that is still to be sent needs its number.
   await trx('donations')
     .where({ payerPhone: phone })
     .whereNot({ status: 'initiated' })
     .update({ payerPhone: null });
-  await trx('wallets')
-    .where({ userId: id })
-    .update({
-      phone: null,
-      accountName: null,
-      rejectReason: null,
-      removedAt: now(),
-    });
+  await trx('wallets').where({ userId: id }).update({
+    phone: null,
+    accountName: null,
+    rejectReason: null,
+    removedAt: now(),
+  });
   await trx('users').where({ id }).update({
     phone: null,
     email: null,

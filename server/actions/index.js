@@ -1,4 +1,5 @@
 import { now } from '../clock.js';
+import { withoutPersonalDetails } from '../personalDetails.js';
 
 /**
  * Records a staff decision or an account change in a log that cannot be edited. It outlives
@@ -11,5 +12,11 @@ export async function logAction(
   trx,
   { actorId, action, targetId, reason = null },
 ) {
-  await trx('actions').insert({ at: now(), actorId, action, targetId, reason });
+  await trx('actions').insert({
+    at: now(),
+    actorId,
+    action,
+    targetId,
+    reason: await withoutPersonalDetails(trx, targetId, reason),
+  });
 }

@@ -20,6 +20,12 @@ const readable = (expectation, read) =>
     return z.NEVER;
   });
 
+function hasBothPlaces(format, template) {
+  let values = '';
+  format.fill(template, value => (values += value));
+  return values.includes('{to}') && values.includes('{text}');
+}
+
 function httpSettings(env) {
   const isGet = env.SMS_METHOD?.toUpperCase() === 'GET';
   const formats = isGet ? ['query'] : Object.keys(FORMATS);
@@ -45,11 +51,7 @@ function httpSettings(env) {
     ).prefault('{}'),
     SMS_TEMPLATE: readable(
       `hold {to} and {text}, like ${format.usualTemplate}`,
-      text =>
-        text.includes('{to}') &&
-        text.includes('{text}') &&
-        format.fill(text, String) &&
-        text,
+      text => hasBothPlaces(format, text) && text,
     ).prefault(format.usualTemplate),
     SMS_KEEP_PLUS: z.stringbool(setting.must('be true or false')).default(true),
     SMS_SENT_PATTERN: readable(

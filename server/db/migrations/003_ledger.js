@@ -25,6 +25,7 @@ export async function up(knex) {
     column.key('targetId').notNullable();
     table.text('reason');
     table.index(['targetId', 'serial']);
+    table.index(['actorId', 'serial']);
   });
   await makeAppendOnly(knex, 'actions', []);
 }
