@@ -115,6 +115,10 @@ export const PROBLEMS = {
     en: 'Only images can go here, not PDFs.',
     sw: 'Hapa panawekwa picha tu, si PDF.',
   }),
+  period_too_long: ({ max }) => ({
+    en: `A statement holds at most ${formatNumber(max)} lines. Choose a shorter period, or download the CSV.`,
+    sw: `Taarifa haizidi mistari ${formatNumber(max)}. Chagua kipindi kifupi zaidi, au pakua CSV.`,
+  }),
   date_order: () => ({
     en: 'This date is before the start of the period.',
     sw: 'Tarehe hii iko kabla ya mwanzo wa kipindi.',

@@ -91,15 +91,21 @@ export const MONEY_PARTS = [
   'availableTzs',
 ];
 
-/** Those parts of a campaign's totals. What was spent ahead is left out, so they sum to raised. */
-export const moneyPartsOf = totals =>
-  MONEY_PARTS.map(field => ({
-    field,
-    amountTzs:
-      field === 'spentTzs'
-        ? totals.spentTzs - totals.spentAheadTzs
-        : totals[field],
+/**
+ * Those parts of a campaign's totals, each with its `share` of a bar. What was spent ahead is left
+ * out, so that they sum to what was raised. A balance that a reversal took below zero has no share.
+ */
+export function moneyPartsOf(totals) {
+  const amounts = MONEY_PARTS.map(
+    field => totals[field] - (field === 'spentTzs' ? totals.spentAheadTzs : 0),
+  );
+  const drawnTzs = amounts.reduce((sum, tzs) => sum + Math.max(0, tzs), 0);
+  return amounts.map((amountTzs, index) => ({
+    field: MONEY_PARTS[index],
+    amountTzs,
+    share: amountTzs > 0 ? amountTzs / drawnTzs : 0,
   }));
+}
 
 export const NOT_PROVED = {
   en: 'A check shows that the record has not been rewritten. It cannot show that a shop’s receipt is genuine, or that the operator still holds the money.',
@@ -142,6 +148,14 @@ export const FAULT_WORDS = {
   receipt_differs: ({ seq }) => ({
     en: `Entry ${seq} does not match your receipt.`,
     sw: `Rekodi ya ${seq} hailingani na risiti yako.`,
+  }),
+  file_swapped: ({ seq }) => ({
+    en: `The receipt file of entry ${seq} is not the one that was entered.`,
+    sw: `Faili la risiti ya rekodi ya ${seq} si lile lililowekwa awali.`,
+  }),
+  file_missing: ({ seq }) => ({
+    en: `The receipt file of entry ${seq} is missing.`,
+    sw: `Faili la risiti ya rekodi ya ${seq} halipo.`,
   }),
   totals_differ: ({ seq, field, replayed, claimed }) => ({
     en: `“${TOTAL_WORDS[field].en}” is shown as ${formatTzs(claimed)}, but up to entry ${seq} it comes to ${formatTzs(replayed)}.`,

@@ -1,1 +1,2 @@
-export const routes = [];
+export { formatDate, formatDateTime, PART_COLORS, qrCode } from './look.js';
+export { routes } from './routes.js';
