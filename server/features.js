@@ -13,6 +13,7 @@ import * as pages from './pages/index.js';
 import * as payments from './payments/index.js';
 import * as review from './review/index.js';
 import * as updates from './updates/index.js';
+import * as verify from './verify/index.js';
 import * as wallets from './wallets/index.js';
 import * as withdrawals from './withdrawals/index.js';
 
@@ -35,6 +36,7 @@ const FEATURES = [
   review,
   audit,
   operations,
+  verify,
 ];
 
 const gather = part => FEATURES.flatMap(feature => feature[part] ?? []);

@@ -54,6 +54,7 @@ function startReplay(start, marks, chain) {
 
   return {
     head: () => head,
+    hasSeen: mark => !unseen.has(mark),
     expect: claim => claims.add(claim),
 
     add(entries) {
@@ -97,6 +98,8 @@ function planCheck({ head, confirmed }, marks, claims) {
  * @param {?Remembered} [check.remembered] from the last check, so that only what is new is read
  * @param {Mark[]} [check.marks]
  * @param {object[]} [check.claims] totals that were shown, each with its `seq` and `hash`
+ * @param {(progress: {seq: number, lastSeq: number, remembered: Remembered}) => any}
+ *   [check.onProgress] awaited after each sound page. A stopped check can go on from `remembered`
  * @returns {Promise<{head: object, fault: ?Fault, remembered: Remembered}>} a fault leaves
  *   `remembered` as it was, since that is the evidence
  */
@@ -113,6 +116,11 @@ export async function checkLedger({
   const { start, toFind } = planCheck(before, marks, claims);
   const run = startReplay(start, toFind, { campaignId, sha256 });
   const failed = fault => ({ head: run.head(), fault, remembered: before });
+  const soFar = () => {
+    const head = run.head();
+    const confirmed = marks.filter(run.hasSeen).map(({ hash }) => hash);
+    return head.seq < before.head.seq ? before : { head, confirmed };
+  };
 
   let page = await readPage(start.seq);
   // A busy ledger keeps growing, so the check ends where the ledger did when it began.
@@ -125,14 +133,17 @@ export async function checkLedger({
     const fault = run.add(page.items);
     if (fault) return failed(fault);
     const { seq } = run.head();
-    await onProgress?.({ seq: Math.min(seq, lastSeq), lastSeq });
+    await onProgress?.({
+      seq: Math.min(seq, lastSeq),
+      lastSeq,
+      remembered: soFar(),
+    });
     if (!page.nextCursor || page.items.length === 0 || seq >= lastSeq) break;
     page = await readPage(seq);
   }
 
   const fault = run.finish();
-  if (fault) return failed(fault);
-  const head = run.head();
-  const confirmed = marks.map(({ hash }) => hash);
-  return { head, fault: null, remembered: { head, confirmed } };
+  return fault
+    ? failed(fault)
+    : { head: run.head(), fault, remembered: soFar() };
 }

@@ -1,7 +1,8 @@
 import { createHash } from 'node:crypto';
 import { createReadStream } from 'node:fs';
-import { mkdir, open, readdir, rename, rm } from 'node:fs/promises';
+import { mkdir, readdir, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
+import { flush } from '../flush.js';
 
 /* Each key has a folder, which holds `file` and, for an image, `medium` and `small`. */
 
@@ -28,11 +29,6 @@ export const digestOfMedia = (settings, key) =>
     if (error.code === 'ENOENT') return null;
     throw error;
   });
-
-async function flush(fileOrFolder) {
-  const handle = await open(fileOrFolder);
-  await handle.sync().finally(() => handle.close());
-}
 
 /** Makes a finished folder the key's own, in a way that survives a power cut. */
 export async function keepFolder(settings, key, finished) {

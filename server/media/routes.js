@@ -56,9 +56,10 @@ export const routes = [
   {
     method: 'post',
     path: '/media',
-    summary: 'Upload a photo or a receipt, as the multipart field "file"',
+    summary: 'Upload a photo or a receipt',
     access: 'user',
     query: z.object({ kind: z.enum(Object.keys(KINDS)).default('photo') }),
+    consumes: { 'multipart/form-data': z.object({ file: z.file() }) },
     status: 201,
     handle: takeUpload,
   },
