@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { formatNumber, formatTzs } from '#core/money.js';
+import {
+  Avatar,
+  Card,
+  Figures,
+  GradientHeader,
+  IconButton,
+  Row,
+  Text,
+} from '../../components';
+import { spacing } from '../../theme';
+import { OrgChip } from './OrgStanding';
+
+const OrgHeader = ({ org, isManager }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { raisedTzs, campaignCount, donorCount } = org.totals;
+  return (
+    <View style={styles.edgeToEdge}>
+      <GradientHeader
+        overlap
+        action={
+          isManager && (
+            <IconButton
+              onDark
+              icon="pencil-outline"
+              label={t('orgs.form.editTitle')}
+              onPress={() => navigation.navigate('OrgForm', { orgId: org.id })}
+            />
+          )
+        }
+      >
+        <Row gap={spacing.lg}>
+          <Avatar name={org.name} uri={org.logoUrl} size={68} />
+          <View style={styles.words}>
+            <Text role="heading" variant="heading" color="white">
+              {org.name}
+            </Text>
+            <OrgChip org={org} />
+          </View>
+        </Row>
+      </GradientHeader>
+      <Card overlap>
+        <Figures
+          items={[
+            { label: t('orgs.raised'), value: formatTzs(raisedTzs) },
+            { label: t('orgs.campaigns'), value: formatNumber(campaignCount) },
+            { label: t('orgs.donors'), value: formatNumber(donorCount) },
+          ]}
+        />
+      </Card>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  edgeToEdge: { marginTop: -spacing.lg, marginHorizontal: -spacing.lg },
+  words: { flex: 1, gap: spacing.sm },
+});
+
+export default OrgHeader;

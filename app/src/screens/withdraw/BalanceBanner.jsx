@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import { Banner, Money, Row, Text } from '../../components';
+
+const BalanceBanner = ({ availableTzs, badge, children }) => {
+  const { t } = useTranslation();
+  return (
+    <Banner>
+      <Row spread>
+        <Text variant="label" color="whiteSoft">
+          {t('dashboard.available')}
+        </Text>
+        {badge}
+      </Row>
+      <Money
+        testID="balance"
+        amountTzs={availableTzs}
+        variant="display"
+        color="white"
+      />
+      {children}
+    </Banner>
+  );
+};
+
+export default BalanceBanner;

@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { formatTzs } from '#core/money.js';
+import { Fact, Money } from '../../components';
+import { spacing } from '../../theme';
+
+const QuoteFacts = ({ quote: { feeTzs, netTzs }, children }) => {
+  const { t } = useTranslation();
+  return (
+    <View aria-live="polite" style={styles.facts}>
+      {children}
+      <Fact label={t('withdraw.fee')} value={formatTzs(feeTzs)} />
+      <Fact strong label={t('withdraw.net')}>
+        <Money amountTzs={netTzs} variant="heading" />
+      </Fact>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({ facts: { gap: spacing.xs } });
+
+export default QuoteFacts;

@@ -1,0 +1,31 @@
+import { api, listQuery, queryClient, recordQuery, refresh } from '../api';
+import { campaignQuery } from './campaignService';
+
+export const ownCampaignsQuery = () => listQuery('/me/campaigns');
+
+export const dashboardQuery = campaignId =>
+  recordQuery(`/campaigns/${campaignId}/dashboard`);
+
+const showEverywhere = campaign => {
+  queryClient.setQueryData(campaignQuery(campaign.id).queryKey, campaign);
+  refresh('/me/campaigns', '/campaigns', '/orgs');
+  return campaign;
+};
+
+/** @param {'submit' | 'pause' | 'resume' | 'close'} move */
+export const moveCampaign = (campaignId, move) =>
+  api.post(`/campaigns/${campaignId}/${move}`).then(showEverywhere);
+
+export const editCampaign = (campaignId, fields) =>
+  api.patch(`/campaigns/${campaignId}`, fields).then(showEverywhere);
+
+export const createCampaign = (fields, idempotencyKey) =>
+  api
+    .post('/campaigns', fields, {
+      headers: { 'Idempotency-Key': idempotencyKey },
+    })
+    .then(showEverywhere, error => {
+      if (error.code !== 'idempotency_conflict') throw error;
+      // An earlier try arrived though its reply was lost, and the form has changed since.
+      return editCampaign(error.details.id, fields);
+    });

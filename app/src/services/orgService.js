@@ -1,0 +1,29 @@
+import { api, listQuery, queryClient, recordQuery, refresh } from '../api';
+
+export const orgsQuery = ({ category, q }) =>
+  listQuery('/orgs', { category, q });
+
+export const orgQuery = orgId => recordQuery(`/orgs/${orgId}`);
+
+export const orgCampaignsQuery = orgId => listQuery('/campaigns', { orgId });
+
+// A picker shows one page, so it asks for the largest.
+const MOST_CHOICES = 100;
+
+export const ownOrgsQuery = () =>
+  listQuery('/me/orgs', { limit: MOST_CHOICES });
+
+export const generalCampaignChoicesQuery = orgId =>
+  listQuery('/campaigns', { orgId, limit: MOST_CHOICES });
+
+const showEverywhere = org => {
+  queryClient.setQueryData(orgQuery(org.id).queryKey, org);
+  refresh('/me/orgs', '/orgs');
+  return org;
+};
+
+export const registerOrg = fields =>
+  api.post('/orgs', fields).then(showEverywhere);
+
+export const editOrg = (orgId, fields) =>
+  api.patch(`/orgs/${orgId}`, fields).then(showEverywhere);
