@@ -49,6 +49,8 @@ try {
   const options = [
     '--test',
     '--test-reporter=spec',
+    // For each file, so that one which hangs fails instead of running for ever.
+    '--test-timeout=900000',
     `--test-concurrency=${Math.min(os.availableParallelism(), 4)}`,
   ];
   const tests = spawn(
