@@ -58,25 +58,25 @@ export const uploadMedia = async ({ path, kind, mime }, onProgress) => {
 /** Saves what a route answers as a file. Rejects as `api` does. */
 export const downloadTo = async (path, route) => {
   const headers = await authHeaders();
-  let isWebPage = false;
-  const result = await downloadFile({
-    fromUrl: `${API_URL}${route}`,
-    toFile: path,
-    headers,
-    cacheable: false,
-    connectionTimeout: SILENCE_MS,
-    readTimeout: SILENCE_MS,
-    // A network that is out of data answers in the server's place, with a page of its own.
-    begin: response => {
-      isWebPage = Object.values(response.headers).some(value =>
-        /^text\/html/.test(value),
-      );
-    },
-  }).promise.catch(() => {
-    throw failureOf();
+  const result = await new Promise((resolve, reject) => {
+    const fail = () => reject(failureOf());
+    downloadFile({
+      fromUrl: `${API_URL}${route}`,
+      toFile: path,
+      headers,
+      cacheable: false,
+      connectionTimeout: SILENCE_MS,
+      readTimeout: SILENCE_MS,
+      // A network that is out of data answers in the server's place, with a page of its own.
+      begin: response =>
+        Object.values(response.headers).some(value =>
+          /^text\/html/.test(value),
+        ) && fail(),
+      // When a download breaks midway, this is all that iOS reports.
+      resumable: fail,
+    }).promise.then(resolve, fail);
   });
   if (result.statusCode !== 200) throw failureOf(result);
-  if (isWebPage) throw failureOf();
 };
 
 export const takeFileDown = async (key, reason) => {

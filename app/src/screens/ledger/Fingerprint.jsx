@@ -1,0 +1,27 @@
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../components';
+import { colors, radius, spacing } from '../../theme';
+
+/** An entry's hash, whole and unspaced, so that it can be copied into another checker. */
+const Fingerprint = ({ label, hash }) => (
+  <View style={styles.box}>
+    <Text variant="caption" color="muted">
+      {label}
+    </Text>
+    <Text selectable variant="caption" style={styles.hash}>
+      {hash}
+    </Text>
+  </View>
+);
+
+const styles = StyleSheet.create({
+  box: {
+    gap: 2,
+    padding: spacing.md,
+    borderRadius: radius.sm,
+    backgroundColor: colors.page,
+  },
+  hash: { fontVariant: ['tabular-nums'] },
+});
+
+export default Fingerprint;

@@ -1,0 +1,88 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { moneyPartsOf, TOTAL_HINTS, TOTAL_WORDS } from '#core/ledger/words.js';
+import { Card, Money, Notice, Section, Text } from '../../components';
+import { useLanguage } from '../../i18n';
+import { useCampaignTotals } from '../../live';
+import { colors, radius, spacing } from '../../theme';
+import MoneyParts, { MoneyLine } from './MoneyParts';
+
+const MoneyPicture = ({ campaignId }) => {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const totals = useCampaignTotals(campaignId);
+  if (!totals) return null;
+
+  const lineFor = field => ({
+    field,
+    amountTzs: totals[field],
+    label: TOTAL_WORDS[field][language],
+    hint: TOTAL_HINTS[field][language],
+  });
+  const isAhead = totals.spentAheadTzs > 0;
+  const parts = moneyPartsOf(totals)
+    .filter(({ field, amountTzs }) => field !== 'pendingTzs' || amountTzs > 0)
+    .map(part => ({
+      ...lineFor(part.field),
+      ...part,
+      // This is then only some of the spending, and one name must not stand for two amounts.
+      ...(isAhead &&
+        part.field === 'spentTzs' && { label: t('ledger.spentOfWithdrawn') }),
+    }));
+
+  return (
+    <Section title={t('ledger.picture')}>
+      <Card>
+        <View accessible>
+          <Text variant="label" color="muted">
+            {TOTAL_WORDS.raisedTzs[language]}
+          </Text>
+          <Money
+            testID="raisedTzs"
+            variant="title"
+            color="text"
+            amountTzs={totals.raisedTzs}
+          />
+        </View>
+        <MoneyParts parts={parts} />
+        {totals.availableTzs < 0 && (
+          <Notice tone="warning">{t('ledger.overdrawn')}</Notice>
+        )}
+        {isAhead && (
+          <View style={styles.ahead}>
+            <MoneyLine {...lineFor('spentAheadTzs')} />
+          </View>
+        )}
+        <View style={styles.sums}>
+          <MoneyLine {...lineFor('withdrawnTzs')} hint={null} />
+          <MoneyLine {...lineFor('spentTzs')} hint={null} />
+          <MoneyLine
+            {...lineFor('undocumentedTzs')}
+            {...(totals.awaitingReceiptsTzs === 0 && {
+              hint: totals.undocumentedTzs > 0 && t('ledger.onlyFees'),
+            })}
+          />
+        </View>
+      </Card>
+    </Section>
+  );
+};
+
+const styles = StyleSheet.create({
+  ahead: {
+    padding: spacing.md,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.money,
+    borderRadius: radius.md,
+  },
+  sums: {
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.border,
+  },
+});
+
+export default memo(MoneyPicture);
