@@ -108,6 +108,7 @@ test('every category and status has a name', () => {
   expect(keys.filter(key => !english.has(key))).toEqual([]);
 });
 
+/* eslint-disable no-restricted-properties -- this takes away what Hermes lacks */
 test('plurals, amounts and East Africa dates read rightly with only what Hermes has of Intl', async () => {
   const { PluralRules } = Intl;
   delete Intl.PluralRules;

@@ -25,8 +25,8 @@ const useSlice = (campaignId, select) =>
     retryOnMount: false,
   }).data;
 
-export const useCampaign = campaignId =>
-  useQuery({ ...campaignQuery(campaignId), select: detailsIn });
+export const useCampaign = (campaignId, options) =>
+  useQuery({ ...campaignQuery(campaignId), select: detailsIn, ...options });
 
 export const useCampaignTotals = campaignId => useSlice(campaignId, totalsIn);
 

@@ -92,7 +92,7 @@ const styles = StyleSheet.create({
   },
   openIcon: { backgroundColor: tones.info.tint },
   count: { position: 'absolute', top: -2, left: 28 },
-  label: { fontSize: 11, letterSpacing: -0.1 },
+  label: { fontSize: 11, letterSpacing: -0.3 },
 });
 
 export default TabBar;

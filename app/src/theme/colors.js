@@ -17,7 +17,7 @@ export const colors = {
   white: '#FFFFFF',
   whiteSoft: '#DDEEF5',
   ring: 'rgba(255, 255, 255, 0.07)',
-  glass: 'rgba(6, 28, 46, 0.5)',
+  glass: 'rgba(7, 42, 68, 0.68)',
   scrim: 'rgba(6, 20, 33, 0.55)',
 };
 

@@ -11,7 +11,7 @@ const LEAST_VISIBLE = 0.015;
 /** The library fills with one colour, so it draws what remains, from the right, over the gradient. */
 const ProgressBar = ({ progress, height = 6, label }) => {
   const { t } = useTranslation();
-  const [isMeasured, setMeasured] = useState(false);
+  const [width, setWidth] = useState(0);
   const share = Math.min(progress, 1);
   return (
     <View
@@ -21,17 +21,18 @@ const ProgressBar = ({ progress, height = 6, label }) => {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.floor(share * 100)}
-      style={styles.track}
+      onLayout={event => setWidth(event.nativeEvent.layout.width)}
+      style={[styles.track, { height }]}
     >
-      {isMeasured && share > 0 && <Gradient name="money" style={styles.fill} />}
+      {width > 0 && share > 0 && <Gradient name="money" style={styles.fill} />}
       <Bar
         progress={1 - Math.max(share, LEAST_VISIBLE)}
-        width={null}
+        width={width}
         height={height}
         color={colors.border}
         borderWidth={0}
         borderRadius={0}
-        onLayout={() => setMeasured(true)}
+
         style={styles.remainder}
       />
     </View>
@@ -45,7 +46,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.border,
   },
   fill: { position: 'absolute', top: 0, right: 1, bottom: 0, left: 0 },
-  remainder: { transform: [{ scaleX: -1 }] },
+  remainder: { position: 'absolute', right: 0, transform: [{ scaleX: -1 }] },
 });
 
 export default ProgressBar;

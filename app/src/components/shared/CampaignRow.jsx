@@ -4,12 +4,11 @@ import { StyleSheet } from 'react-native';
 import { radius, spacing } from '../../theme';
 import Card from '../common/Card';
 import Row from '../common/Row';
-import StatusChip from '../common/StatusChip';
 import CampaignCover from './CampaignCover';
 import CampaignHeadline from './CampaignHeadline';
 import CampaignProgress from './CampaignProgress';
 
-const CampaignRow = ({ campaign, onPress, showStatus, children }) => {
+const CampaignRow = ({ campaign, onPress, chip, children }) => {
   const navigation = useNavigation();
   const open = () =>
     navigation.navigate('Campaign', { campaignId: campaign.id });
@@ -17,14 +16,7 @@ const CampaignRow = ({ campaign, onPress, showStatus, children }) => {
     <Card onPress={onPress ?? open} style={styles.card}>
       <Row gap={spacing.md}>
         <CampaignCover campaign={campaign} style={styles.cover} />
-        <CampaignHeadline campaign={campaign}>
-          {showStatus && (
-            <StatusChip
-              kind="campaign"
-              status={campaign.hidden ? 'hidden' : campaign.status}
-            />
-          )}
-        </CampaignHeadline>
+        <CampaignHeadline campaign={campaign}>{chip}</CampaignHeadline>
       </Row>
       <CampaignProgress campaign={campaign} />
       {children}

@@ -116,7 +116,7 @@ const CategoryArt = ({ category }) => {
       preserveAspectRatio="xMidYMid slice"
     >
       <Rect width={320} height={200} fill={palette.sky} />
-      <Circle cx={266} cy={48} r={20} fill={white} opacity={0.8} />
+      <Circle cx={280} cy={98} r={19} fill={white} opacity={0.8} />
       <Path
         d="M0 132l40-42q6-5 14-5h14q7 0 12 6l40 40q70-26 120-14t80-6v89H0z"
         fill={palette.far}

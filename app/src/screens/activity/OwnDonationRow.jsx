@@ -40,16 +40,12 @@ const OwnDonationRow = ({ donation }) => {
             <Text variant="caption" color="muted">
               {formatDateTime(donation.createdAt)} ·{' '}
               {NETWORKS[donation.network].name}
+              {donation.anonymous && ` · ${t('common.anonymous')}`}
             </Text>
           </View>
         </Row>
         <Row spread wrap>
-          <Row>
-            <StatusChip kind="donation" status={status} />
-            {donation.anonymous && (
-              <StatusChip icon="incognito" label={t('common.anonymous')} />
-            )}
-          </Row>
+          <StatusChip kind="donation" status={status} />
           <Money
             amountTzs={donation.amountTzs}
             variant="heading"

@@ -16,7 +16,7 @@ import { CATEGORY_ICONS } from '../../constants/categories';
 import { categoryColors, colors, radius, spacing } from '../../theme';
 
 const Tag = ({ icon, children }) => (
-  <Row gap={spacing.xs}>
+  <Row gap={spacing.xs} style={styles.tag}>
     <Icon name={icon} size={16} color="whiteSoft" />
     <Text variant="label" color="whiteSoft">
       {children}
@@ -72,7 +72,7 @@ const CampaignPhotos = ({ campaign, title }) => {
           {title}
         </Text>
         {category ? (
-          <Row wrap style={styles.tags}>
+          <Row wrap gap={spacing.xs}>
             <Tag icon={CATEGORY_ICONS[category]}>
               {t(`common.category.${category}`)}
             </Tag>
@@ -95,6 +95,7 @@ const CampaignPhotos = ({ campaign, title }) => {
 const styles = StyleSheet.create({
   top: {
     margin: -spacing.lg,
+    marginBottom: -spacing.xxl,
     paddingTop: spacing.lg,
     backgroundColor: colors.navy,
   },
@@ -105,14 +106,14 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingTop: 56,
     paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.xxxl,
+    paddingBottom: radius.sheet + spacing.lg,
     pointerEvents: 'none',
   },
-  tags: { columnGap: spacing.lg, rowGap: spacing.xs },
+  tag: { marginRight: spacing.md },
   sheetEdge: {
     position: 'absolute',
     right: 0,
-    bottom: -spacing.sm,
+    bottom: -1,
     left: 0,
     height: radius.sheet,
     borderTopLeftRadius: radius.sheet,

@@ -61,7 +61,7 @@ const RaisedSoFar = ({ campaign: { id, goalTzs, endDate }, isOpen }) => {
           </Row>
         </View>
       ) : null}
-      <Row wrap style={styles.measures}>
+      <Row wrap spread>
         <Measure icon="account-multiple-outline">
           {t('common.donors', { count: donorCount })}
         </Measure>
@@ -80,7 +80,6 @@ const RaisedSoFar = ({ campaign: { id, goalTzs, endDate }, isOpen }) => {
 const styles = StyleSheet.create({
   heading: { minHeight: spacing.xxl },
   goal: { gap: 6 },
-  measures: { columnGap: spacing.xl },
 });
 
 export default memo(RaisedSoFar);

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components';
 import { stateOf } from '../../services/campaignService';
 
-const LOOKS = {
+export const STATE_LOOKS = {
   draft: { tone: 'neutral', icon: 'pencil-outline' },
   pending_review: { tone: 'warning', icon: 'clock-outline' },
   rejected: { tone: 'danger' },
@@ -16,7 +16,7 @@ const StatusNotice = ({ campaign }) => {
   const state = stateOf(campaign);
   if (state === 'active') return null;
   return (
-    <Notice {...LOOKS[state]} title={t(`campaign.states.${state}.title`)}>
+    <Notice {...STATE_LOOKS[state]} title={t(`campaign.states.${state}.title`)}>
       {t(`campaign.states.${state}.message`, { reason: campaign.rejectReason })}
     </Notice>
   );

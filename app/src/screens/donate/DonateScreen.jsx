@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { MINUTE_MS } from '#core/dates.js';
 import { Screen, Unloaded } from '../../components';
-import { useCampaign } from '../../live';
+import { useCampaign, useLiveCampaign } from '../../live';
 import { rememberAnonymity } from '../../services/donationService';
 import DonateForm from './DonateForm';
 import DonationProgress from './DonationProgress';
@@ -10,7 +11,9 @@ import useAttempt from './useAttempt';
 const DonateScreen = ({ route }) => {
   const { t } = useTranslation();
   const { campaignId } = route.params;
-  const campaign = useCampaign(campaignId);
+  // The campaign's page hands over its socket and what it knows, so neither is paid for twice.
+  const campaign = useCampaign(campaignId, { staleTime: MINUTE_MS });
+  useLiveCampaign(campaignId);
   const { attempt, pay, resend, adopt, setAside } = useAttempt(campaignId);
 
   if (attempt && !attempt.isSetAside) {

@@ -64,17 +64,17 @@ const Waiting = ({ donation, readAt, notice, onStartOver }) => {
       </Outcome>
       <Card flush>
         <IconRow
-          icon="numeric-1"
+          icon="message-text-outline"
           title={t('donate.waiting.open', words)}
           subtitle={t('donate.waiting.openHelp', words)}
         />
         <IconRow
-          icon="numeric-2"
+          icon="dialpad"
           title={t('donate.waiting.approve', words)}
           subtitle={t('donate.waiting.approveHelp')}
         />
         <IconRow
-          icon="numeric-3"
+          icon="receipt-text-outline"
           title={t('donate.waiting.receipt')}
           subtitle={t('donate.waiting.receiptHelp')}
         />

@@ -1,0 +1,167 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { eventually, newPhone, ok } from '../support/index.js';
+import { signInThroughScreens } from './support/accountSteps.js';
+import { linkTo, openAsDonor, seeRaised } from './support/givingSteps.js';
+import {
+  see,
+  setOffline,
+  shown,
+  startBayanaWithApp,
+  tap,
+} from './support/index.js';
+
+const bayana = await startBayanaWithApp();
+after(() => bayana.close());
+
+const owner = await bayana.signIn();
+const oldest = await bayana.openCampaign(owner, {
+  title: "Test fund for ng'ombe",
+  category: 'community',
+  region: 'TZ-19',
+});
+for (let number = 1; number <= 22; number++) {
+  await bayana.openCampaign(owner, {
+    title: `Test school fund ${number}`,
+    category: 'education',
+  });
+}
+const newest = await bayana.openCampaign(owner, {
+  title: 'Test fund for a clinic',
+});
+
+const openHome = async (t, options) => {
+  const page = await bayana.openPhone(t, {
+    as: await bayana.signIn(),
+    ...options,
+  });
+  await see(page, newest.title);
+  return page;
+};
+
+const seeOnly = (page, titles) =>
+  eventually(async () =>
+    assert.deepEqual(
+      await page.getByText(/^Test (school )?fund/).allTextContents(),
+      titles,
+    ),
+  );
+
+const untilSaved = (page, text) =>
+  page.waitForFunction(
+    wanted => Object.values(localStorage).some(saved => saved.includes(wanted)),
+    text,
+  );
+
+test('Home filters by category, and searches title and region as people type them', async t => {
+  const page = await openHome(t);
+  await tap(page, 'Medical', 'radio');
+  await seeOnly(page, [newest.title]);
+
+  for (const typed of ['  NG’OMBE ', 'pwani', 'Coast']) {
+    await tap(page, 'Medical', 'radio');
+    await page.getByRole('searchbox').fill(typed);
+    await see(page, 'No campaigns found');
+    await tap(page, 'All', 'radio');
+    await seeOnly(page, [oldest.title]);
+  }
+});
+
+test('Home loads the next page as it is scrolled', async t => {
+  const page = await openHome(t);
+  await page.mouse.move(180, 200);
+  await eventually(async () => {
+    await page.mouse.wheel(0, 600);
+    return shown(page, oldest.title).isVisible();
+  });
+});
+
+test('offline, Home and an opened campaign stay readable, also after a cold start', async t => {
+  const page = await openHome(t);
+  const donate = page.getByRole('button', { name: 'Donate', exact: true });
+  await shown(page, newest.title).click();
+  await untilSaved(page, newest.story);
+
+  await setOffline(page, true);
+  await see(page, 'Donating needs a connection.');
+  assert.equal(await donate.isDisabled(), true);
+
+  await page.reload();
+  await see(page, 'Offline', { exact: true });
+  await shown(page, newest.title).click();
+  await see(page, newest.story);
+  await see(page, 'Donating needs a connection.');
+  assert.equal(await donate.isDisabled(), true);
+
+  await bayana.donate(owner, newest);
+  await setOffline(page, false);
+  await seeRaised(page, 'TSh 10,000');
+  assert.equal(await donate.isEnabled(), true);
+});
+
+test('Home costs under 5 KB after a cold start when nothing has changed', async t => {
+  const page = await openHome(t);
+  await untilSaved(page, '{"list":{}}');
+  await untilSaved(page, '"featured":true');
+
+  const answers = [/\/campaigns$/, /\/campaigns\?featured/, /\/me$/].map(url =>
+    page.waitForResponse(url),
+  );
+  await page.reload();
+  const responses = await Promise.all(answers);
+
+  assert.deepEqual(
+    responses.slice(0, 2).map(response => response.status()),
+    [304, 304],
+  );
+  const sizes = await Promise.all(
+    responses.map(response => response.request().sizes()),
+  );
+  const total = sizes
+    .flatMap(Object.values)
+    .reduce((sum, size) => sum + Math.max(0, size));
+  t.diagnostic(`${total} bytes`);
+  assert.ok(total < 5_000, `${total} bytes`);
+});
+
+test('a list that fails to load says so, and loads when asked again', async t => {
+  const isList = url => url.pathname === '/campaigns';
+  const page = await bayana.openPhone(t, {
+    as: await bayana.signIn(),
+    prepare: phone => phone.route(isList, route => route.abort()),
+  });
+  await see(page, 'Bayana could not be reached.');
+
+  await page.unroute(isList);
+  await tap(page, 'Try again');
+  await see(page, newest.title);
+});
+
+test('a shared link survives sign-in and profile setup', async t => {
+  const page = await bayana.openPhone(t, { link: linkTo(oldest) });
+  await signInThroughScreens(bayana, page, newPhone(), {
+    displayName: 'Test Newcomer',
+  });
+
+  await page.getByRole('heading', { name: oldest.title }).waitFor();
+  await tap(page, 'Back');
+  await see(page, 'Recent campaigns');
+});
+
+test('when a campaign is paused, a stranger who is watching keeps only its ledger', async t => {
+  const campaign = await bayana.openCampaign(owner, {
+    category: 'emergency',
+    title: 'Test flood appeal',
+  });
+  const { page } = await openAsDonor(t, bayana, campaign);
+
+  await ok(owner.post(`/campaigns/${campaign.id}/pause`));
+
+  await see(page, 'This campaign is paused');
+  await see(page, `Campaign ${campaign.code}`);
+  assert.equal(await shown(page, campaign.story).count(), 0);
+  assert.equal(
+    await page.getByRole('button', { name: 'Donate', exact: true }).count(),
+    0,
+  );
+});
