@@ -8,15 +8,19 @@ const asWords = text =>
 // Any mobile number, however it is spaced, unless it is part of a longer reference.
 const ANY_PHONE = `(?<![\\p{L}\\p{N}])(?:(?:\\+|00)?255${GAP})?(?:0${GAP})?[67](?:${GAP}\\d){8}(?!\\d)`;
 
-/** Returns a function that takes a user's names and e-mail, and every phone number, out of a text. */
-export async function redactorFor(trx, userId) {
-  const user = await trx('users').where({ id: userId }).first();
+/** Returns a function that takes these users' names and e-mails, and every phone number, out of a text. */
+export async function redactorFor(trx, userIds) {
+  const profiles = await trx('users')
+    .whereIn('id', userIds)
+    .select('displayName', 'email');
   // A name that was only typed could be any words, chosen to blank out what was promised.
   const legalNames = await trx('wallets')
-    .where({ userId, status: 'verified' })
-    .distinct()
+    .whereIn('userId', userIds)
+    .where({ status: 'verified' })
     .pluck('accountName');
-  const words = [user?.email, user?.displayName, ...legalNames]
+  const words = [
+    ...new Set([...profiles.flatMap(Object.values), ...legalNames]),
+  ]
     .filter(Boolean)
     .sort((a, b) => b.length - a.length);
   const details = new RegExp(
@@ -50,10 +54,19 @@ async function lookAcross(trx, columnsByTable, id) {
   return row?.found ?? null;
 }
 
-/** Staff's words about any record, made fit to outlive the account of the person whose record it is. */
+/** Staff's words about any record, made fit to outlive the accounts of the people that it concerns. */
 export async function withoutPersonalDetails(trx, recordId, text) {
   if (!text) return null;
   const parentId = await lookAcross(trx, PARENT_COLUMNS, recordId);
   const ownerId = await lookAcross(trx, OWNER_COLUMNS, parentId ?? recordId);
-  return (await redactorFor(trx, ownerId))(text);
+  const reporterIds = await trx('reports')
+    .where({ id: recordId })
+    .pluck('reporterId');
+  const donorIds = await trx('donations')
+    .whereIn(
+      'reference',
+      trx('exceptions').where({ id: recordId }).select('reference'),
+    )
+    .pluck('donorId');
+  return (await redactorFor(trx, [ownerId, ...reporterIds, ...donorIds]))(text);
 }

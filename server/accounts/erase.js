@@ -44,7 +44,7 @@ function textsAbout(trx, userId) {
 }
 
 async function redactTexts(trx, userId) {
-  const redact = await redactorFor(trx, userId);
+  const redact = await redactorFor(trx, [userId]);
   for (const [table, columns, condition] of textsAbout(trx, userId)) {
     const rows = await trx(table)
       .where(condition)

@@ -1,32 +1,17 @@
-import { CachesDirectoryPath, unlink } from '@dr.pogodin/react-native-fs';
-import { saveDocuments } from '@react-native-documents/picker';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet, IconRow } from '../../components';
-import { wasCancelled } from '../../media/pickers';
-import { downloadTo } from '../../services/mediaService';
+import { IconRow, Sheet, Text } from '../../components';
+import DocumentButtons from '../../media/DocumentButtons';
 
-const saveCopy = async () => {
-  const fileName = 'bayana-data.json';
-  const path = `${CachesDirectoryPath}/${fileName}`;
-  await downloadTo(path, '/me/export');
-  try {
-    await saveDocuments({
-      sourceUris: [`file://${encodeURI(path)}`],
-      fileName,
-      mimeType: 'application/json',
-      copy: true,
-    });
-  } catch (error) {
-    if (!wasCancelled(error)) throw error;
-  } finally {
-    await unlink(path);
-  }
+const FILE = {
+  route: '/me/export',
+  name: 'bayana-data.json',
+  mime: 'application/json',
 };
 
 const DataCopyRow = () => {
   const { t } = useTranslation();
-  const [isAsking, setAsking] = useState(false);
+  const [isOpen, setOpen] = useState(false);
   return (
     <>
       <IconRow
@@ -34,16 +19,16 @@ const DataCopyRow = () => {
         tone="neutral"
         title={t('profile.copy.title')}
         subtitle={t('profile.copy.hint')}
-        onPress={() => setAsking(true)}
+        onPress={() => setOpen(true)}
       />
-      <ConfirmSheet
-        visible={isAsking}
+      <Sheet
+        visible={isOpen}
         title={t('profile.copy.title')}
-        message={t('profile.copy.message')}
-        confirmLabel={t('profile.copy.save')}
-        onConfirm={saveCopy}
-        onClose={() => setAsking(false)}
-      />
+        onClose={() => setOpen(false)}
+      >
+        <Text color="muted">{t('profile.copy.message')}</Text>
+        <DocumentButtons file={FILE} format={t('profile.copy.format')} />
+      </Sheet>
     </>
   );
 };
