@@ -37,7 +37,7 @@ export const TOTAL_WORDS = {
   spentTzs: { en: 'Spent with receipts', sw: 'Matumizi yenye risiti' },
   awaitingReceiptsTzs: { en: 'Awaiting receipts', sw: 'Zinasubiri risiti' },
   feesTzs: { en: 'Fees', sw: 'Makato' },
-  pendingTzs: { en: 'Being withdrawn', sw: 'Zinatolewa' },
+  pendingTzs: { en: 'Being withdrawn', sw: 'Zinasubiri kutolewa' },
   availableTzs: { en: 'Balance', sw: 'Salio' },
   undocumentedTzs: { en: 'Undocumented', sw: 'Zisizo na risiti' },
   spentAheadTzs: { en: 'Spent ahead', sw: 'Matumizi yaliyotangulia' },

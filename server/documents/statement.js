@@ -14,8 +14,8 @@ import { perServer } from '../perServer.js';
 import { ledgerPages } from './ledgerPages.js';
 import { print, printerBusy } from './printer.js';
 
-const MOST_LISTED_SINGLY = 2000;
-const MOST_LINES = 5000;
+const MOST_LISTED_SINGLY = 1000;
+const MOST_LINES = 3000;
 const MOST_WAITING = 64;
 
 const statementsOf = perServer(() => ({
@@ -23,20 +23,20 @@ const statementsOf = perServer(() => ({
   shared: createSharedReads(),
 }));
 
-/** Donations that follow each other on one day become one line. */
+/** In an unbroken run of one day's donations and reversals, each of the two takes one line. */
 function addMerging(lines, line) {
-  const last = lines.at(-1);
-  if (
-    line.type !== 'donation' ||
-    last?.type !== line.type ||
-    last.date !== line.date
-  ) {
+  const isInRun = ({ type, date }) =>
+    type.startsWith('donation') && date === line.date;
+  const run = lines.slice(lines.findLastIndex(other => !isInRun(other)) + 1);
+  const index = run.findIndex(({ type }) => type === line.type);
+  if (index < 0) {
     lines.push({ ...line });
     return;
   }
-  last.count += 1;
-  last.amountTzs += line.amountTzs;
-  last.balanceTzs = line.balanceTzs;
+  const changeTzs = line.balanceTzs - run.at(-1).balanceTzs;
+  run[index].count += 1;
+  run[index].amountTzs += line.amountTzs;
+  for (const later of run.slice(index)) later.balanceTzs += changeTzs;
 }
 
 /** The totals at both ends of a period, and the lines between them. */

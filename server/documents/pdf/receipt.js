@@ -60,6 +60,7 @@ function drawFacts(doc, top, content) {
     width: width - LABEL_WIDTH,
     align: 'right',
     bold: true,
+    mostLines: 3,
   };
 
   let y = top;
@@ -115,6 +116,7 @@ export function drawReceipt(content) {
       ...centred,
       y: y + 20,
       size: 14,
+      mostLines: 2,
       bold: true,
       color: INK.text,
     });

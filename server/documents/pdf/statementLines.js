@@ -6,13 +6,13 @@ import { across, drawRule, INK, MARGIN } from './paper.js';
 import { heightOf, write } from './text.js';
 import { WORDS } from './words.js';
 
-const FIGURES = { align: 'right', tabular: true };
+// Tabular figures would make a long statement several times slower to set.
 const COLUMNS = {
-  seq: { x: MARGIN + 8, width: 44, tabular: true },
-  date: { x: MARGIN + 54, width: 66 },
-  what: { x: MARGIN + 124, width: 226 },
-  amount: { x: MARGIN + 352, width: 80, ...FIGURES },
-  balance: { x: MARGIN + 435, width: 80, ...FIGURES },
+  seq: { x: MARGIN + 8, width: 52 },
+  date: { x: MARGIN + 62, width: 64 },
+  what: { x: MARGIN + 130, width: 220 },
+  amount: { x: MARGIN + 352, width: 80, align: 'right' },
+  balance: { x: MARGIN + 435, width: 80, align: 'right' },
 };
 const NOTE = { ...COLUMNS.what, size: 8.5, color: INK.link };
 const ROW_HEIGHT = 19;
@@ -41,9 +41,8 @@ const cellsOf = (line, language) => ({
   seq: line.count > 1 ? `${line.seq}…` : String(line.seq),
   date: formatDate(line.date, language),
   what:
-    line.count > 1
-      ? WORDS[language].donations(line.count)
-      : ENTRY_WORDS[line.type][language],
+    ENTRY_WORDS[line.type][language] +
+    (line.count > 1 ? ` × ${formatNumber(line.count)}` : ''),
   amount: formatNumber(line.amountTzs),
   balance: formatNumber(line.balanceTzs),
 });

@@ -6,15 +6,15 @@ import { write } from './text.js';
 import { WORDS } from './words.js';
 
 // The first three make the balance. The rest account for what was withdrawn.
-const SUMMARY_ROWS = [
-  'raisedTzs',
-  'withdrawnTzs',
-  'pendingTzs',
-  'availableTzs',
-  'feesTzs',
-  'spentTzs',
-  'undocumentedTzs',
-];
+const SUMMARY_ROWS = {
+  raisedTzs: '',
+  withdrawnTzs: '−',
+  pendingTzs: '−',
+  availableTzs: '=',
+  feesTzs: '',
+  spentTzs: '',
+  undocumentedTzs: '',
+};
 const FIGURE_WIDTH = 96;
 const ROW_HEIGHT = 21;
 const BAR_HEIGHT = 12;
@@ -52,12 +52,13 @@ export function drawSummary(doc, top, { language, opening, closing }) {
     color: INK.muted,
   });
 
-  for (const field of SUMMARY_ROWS) {
+  for (const [field, sign] of Object.entries(SUMMARY_ROWS)) {
     const bold = field === 'availableTzs';
     if (bold) doc.rect(x, y, width, ROW_HEIGHT).fill(INK.page);
     drawRule(doc, y);
     const style = { y: y + 4.5, size: 10, bold, color: INK.text };
-    write(doc, TOTAL_WORDS[field][language], { ...style, x: x + 8, width });
+    write(doc, sign, { ...style, x: x + 9, width });
+    write(doc, TOTAL_WORDS[field][language], { ...style, x: x + 24, width });
     const figures = [
       opening[field],
       closing[field] - opening[field],

@@ -1,5 +1,3 @@
-import { formatNumber } from '#core/money.js';
-
 export const WORDS = {
   en: {
     receipt: 'Donation receipt',
@@ -35,7 +33,6 @@ export const WORDS = {
       amount: 'Amount',
       balance: 'Balance',
     },
-    donations: count => `${formatNumber(count)} donations received`,
     closingHash: seq => `The statement closes at entry ${seq}, with the hash`,
     madeAt: time => `Made on ${time}, East Africa Time`,
     page: (number, count) => `Page ${number} of ${count}`,
@@ -74,7 +71,6 @@ export const WORDS = {
       amount: 'Kiasi',
       balance: 'Salio',
     },
-    donations: count => `Michango ${formatNumber(count)} imepokelewa`,
     closingHash: seq => `Taarifa inaishia rekodi ya ${seq}, yenye alama`,
     madeAt: time => `Imetolewa ${time}, saa za Afrika Mashariki`,
     page: (number, count) => `Ukurasa ${number} kati ya ${count}`,

@@ -78,7 +78,7 @@ figure {
 .notice {
   padding: 0.75rem;
 }
-.aside :first-child {
+.aside > :first-child {
   border: 0;
 }
 figure {
@@ -110,7 +110,7 @@ figure b {
   white-space: pre-line;
 }
 .dot {
-  flex: none;
+  margin-right: 0.5rem;
   width: 0.75rem;
   height: 0.75rem;
   border-radius: 50%;

@@ -9,7 +9,10 @@
   /* Everything grows with a projector's width. */
   font:
     max(100%, 1.25vw) / 1.45 Inter,
-    system-ui,
+    -apple-system,
+    Roboto,
+    'Segoe UI',
+    Arial,
     sans-serif;
 }
 * {
@@ -84,25 +87,22 @@ code {
 }
 li {
   position: relative;
-  display: flex;
-  justify-content: space-between;
-  align-items: center;
-  gap: 0.75rem;
+  display: grid;
+  grid-template-columns: minmax(6rem, 1fr) auto;
+  align-items: baseline;
+  gap: 0 0.75rem;
   padding: 0.625rem 0;
   border-top: 1px solid var(--border);
 }
 li p {
-  flex: 1;
+  display: contents;
 }
-li > small {
-  flex: 1 0 6rem;
+li p small {
+  grid-column: 1 / -1;
 }
-li > span {
+li > :last-child {
+  grid-area: 1 / 2;
   text-align: right;
-}
-li b,
-li s {
-  flex: none;
   font-variant-numeric: tabular-nums;
 }
 li a::after {
