@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import sharp from 'sharp';
 import { addDays, eastAfricaDate } from '#core/dates.js';
 import {
   campaignBody,
@@ -10,6 +9,7 @@ import {
   withKey,
 } from '../../support/index.js';
 import { idsAt, openOrg, orgBody } from '../../support/moderation.js';
+import { uploadPhoto } from '../../support/photos.js';
 
 const bayana = await startBayana();
 after(() => bayana.close());
@@ -30,17 +30,6 @@ async function refusedFor(name, request) {
     Object.keys((await refused(request, 422, 'invalid')).fields),
     [name],
   );
-}
-
-async function uploadPhoto(person, width) {
-  const photo = await sharp({
-    create: { width, height: 10, channels: 3, background: 'teal' },
-  })
-    .png()
-    .toBuffer();
-  const form = new FormData();
-  form.set('file', new Blob([photo]), 'photo.png');
-  return (await ok(person.post('/media', form))).key;
 }
 
 test('each limit allows its edges and refuses what lies past them', async () => {
@@ -66,12 +55,11 @@ test('each limit allows its edges and refuses what lies past them', async () => 
 
 test("a campaign takes up to eight of its owner's photos, in order", async () => {
   const keys = [];
-  for (let width = 11; width <= 19; width += 1)
-    keys.push(await uploadPhoto(owner, width));
+  while (keys.length < 9) keys.push(await uploadPhoto(owner));
   await refusedFor('photoKeys', create({ photoKeys: keys }));
   await refusedFor(
     'photoKeys',
-    create({ photoKeys: [await uploadPhoto(stranger, 20)] }),
+    create({ photoKeys: [await uploadPhoto(stranger)] }),
   );
 
   const campaign = await ok(create({ photoKeys: keys.slice(1) }));
