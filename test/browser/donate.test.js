@@ -3,6 +3,7 @@ import { after, test } from 'node:test';
 import { eventually, newPhone, ok } from '../support/index.js';
 import {
   amountBox,
+  bytesOf,
   openAsDonor,
   payTenThousand,
   promptsTo,
@@ -37,6 +38,27 @@ test('an amount out of range keeps Pay disabled and names the limit', async t =>
   await tap(page, 'HaloPesa', 'radio');
   await see(page, 'The maximum is TSh 3,000,000.');
   assert.equal(await pay.isDisabled(), true);
+});
+
+test('a problem in a field that is out of sight is scrolled into it', async t => {
+  const { page } = await openAsDonor(
+    t,
+    bayana,
+    await bayana.openCampaign(owner),
+    { width: 320 },
+  );
+  await tap(page, 'Donate');
+  await page.getByRole('textbox', { name: 'Message' }).fill('x'.repeat(201));
+  await amountBox(page).fill('10000');
+  await tap(page, 'Pay TSh 10,000');
+
+  const problem = page.getByText('Write at most 200 characters.');
+  await eventually(() =>
+    problem.evaluate(text => {
+      const { x, y } = text.getBoundingClientRect();
+      return document.elementFromPoint(x + 2, y + 2) === text;
+    }),
+  );
 });
 
 test('a donation ends in a receipt, and moves a second phone with no reload', async t => {
@@ -189,18 +211,16 @@ test('a donation costs under 15 KB from the form to the receipt', async t => {
   await bayana.aggregator.approve(await waitingPrompt(bayana, donor.phone));
   await see(page, 'Thank you!');
 
-  const bytesOf = async request =>
-    Object.values(await request.sizes()).reduce((sum, size) => sum + size);
   // The preview's own files, and its polling for notifications, are not on a phone.
   const once = exchanges.filter(
     request =>
       !isPoll(request) && !/\/app\/|\/notifications/.test(request.url()),
   );
-  const onceBytes = (await Promise.all(once.map(bytesOf))).reduce(
-    (sum, size) => sum + size,
-  );
+  const onceBytes = await bytesOf(once);
   const pollBytes = Math.max(
-    ...(await Promise.all(exchanges.filter(isPoll).map(bytesOf))),
+    ...(await Promise.all(
+      exchanges.filter(isPoll).map(poll => bytesOf([poll])),
+    )),
   );
   // A payer who takes a minute causes four polls and the receipt, three heartbeats and one frame.
   const SOCKET_BYTES = 2_000;

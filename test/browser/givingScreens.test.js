@@ -1,6 +1,6 @@
-import { readFileSync } from 'node:fs';
 import { after, test } from 'node:test';
 import { CATEGORIES } from '#core/limits.js';
+import { scenePhoto } from '../../dev/demo/artwork/index.js';
 import { ok } from '../support/index.js';
 import { amountBox, linkTo, waitingPrompt } from './support/givingSteps.js';
 import {
@@ -12,6 +12,7 @@ import {
   startBayanaWithApp,
   tap,
 } from './support/index.js';
+import { wordsIn } from './support/words.js';
 
 const bayana = await startBayanaWithApp({
   env: { SUPPORT_CONTACT: 'help@bayana.example' },
@@ -21,16 +22,6 @@ after(() => bayana.close());
 const LONG_NAME = 'Test Donor With A Very Long Family Name';
 const LONG_TITLE =
   'Test fund for a heart operation and a long stay at the national referral clinic';
-
-const wordsOf = (language, feature) =>
-  JSON.parse(
-    readFileSync(
-      new URL(
-        `../../app/src/i18n/${language}/${feature}.json`,
-        import.meta.url,
-      ),
-    ),
-  );
 
 const owner = await bayana.signIn({ displayName: 'Test Organiser' });
 const org = await ok(
@@ -49,11 +40,18 @@ for (const category of CATEGORIES.slice(1)) {
     title: `Test ${category} fund`,
   });
 }
+const photoKeys = [];
+for (const scene of ['clinic', 'school', 'well']) {
+  const form = new FormData();
+  form.set('file', await scenePhoto(scene));
+  photoKeys.push((await ok(owner.post('/media', form))).key);
+}
 const large = await bayana.openCampaign(owner, {
   title: LONG_TITLE,
   goalTzs: 500_000_000,
   region: 'TZ-15',
   orgId: org.id,
+  photoKeys,
 });
 const patron = await bayana.signIn({ displayName: LONG_NAME });
 for (let count = 0; count < 25; count++) {
@@ -64,13 +62,7 @@ for (let count = 0; count < 25; count++) {
 }
 
 for (const language of ['sw', 'en']) {
-  const [common, home, campaign, donate, activity] = [
-    'common',
-    'home',
-    'campaign',
-    'donate',
-    'activity',
-  ].map(feature => wordsOf(language, feature));
+  const { common, home, campaign, donate, activity } = wordsIn(language);
   const check = async (page, name, text) => {
     await see(page, text);
     await checkScreen(page, name);

@@ -1,8 +1,14 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { eventually, newPhone, ok } from '../support/index.js';
+import { uploadPhoto } from '../support/photos.js';
 import { signInThroughScreens } from './support/accountSteps.js';
-import { linkTo, openAsDonor, seeRaised } from './support/givingSteps.js';
+import {
+  bytesOf,
+  linkTo,
+  openAsDonor,
+  seeRaised,
+} from './support/givingSteps.js';
 import {
   see,
   setOffline,
@@ -21,13 +27,17 @@ const oldest = await bayana.openCampaign(owner, {
   region: 'TZ-19',
 });
 for (let number = 1; number <= 22; number++) {
-  await bayana.openCampaign(owner, {
+  const school = await bayana.openCampaign(owner, {
     title: `Test school fund ${number}`,
     category: 'education',
+    photoKeys: [await uploadPhoto(owner)],
   });
+  // Featured and recent then share no cover, which is the costliest Home.
+  if (number <= 5) await bayana.donate(owner, school);
 }
 const newest = await bayana.openCampaign(owner, {
   title: 'Test fund for a clinic',
+  photoKeys: [await uploadPhoto(owner)],
 });
 
 const openHome = async (t, options) => {
@@ -99,6 +109,33 @@ test('offline, Home and an opened campaign stay readable, also after a cold star
   assert.equal(await donate.isEnabled(), true);
 });
 
+test("Home's first screen stays under 200 KB with the heaviest covers", async t => {
+  const HEAVIEST_COVER_BYTES = 16 * 1024;
+  const requests = [];
+  const page = await openHome(t, {
+    width: 430,
+    prepare: phone =>
+      phone.on('requestfinished', request => requests.push(request)),
+  });
+  await eventually(() =>
+    requests.some(
+      request =>
+        request.resourceType() === 'image' && !request.url().includes('/app/'),
+    ),
+  );
+  await page.waitForLoadState('networkidle');
+
+  const fetched = requests.filter(request => !request.url().includes('/app/'));
+  const covers = new Set(
+    fetched
+      .filter(request => request.resourceType() === 'image')
+      .map(request => request.url()),
+  );
+  const total = (await bytesOf(fetched)) + covers.size * HEAVIEST_COVER_BYTES;
+  t.diagnostic(`${total} bytes with ${covers.size} covers`);
+  assert.ok(covers.size > 0 && total < 200_000, `${total} bytes`);
+});
+
 test('Home costs under 5 KB after a cold start when nothing has changed', async t => {
   const page = await openHome(t);
   await untilSaved(page, '{"list":{}}');
@@ -114,12 +151,7 @@ test('Home costs under 5 KB after a cold start when nothing has changed', async 
     responses.slice(0, 2).map(response => response.status()),
     [304, 304],
   );
-  const sizes = await Promise.all(
-    responses.map(response => response.request().sizes()),
-  );
-  const total = sizes
-    .flatMap(Object.values)
-    .reduce((sum, size) => sum + Math.max(0, size));
+  const total = await bytesOf(responses.map(response => response.request()));
   t.diagnostic(`${total} bytes`);
   assert.ok(total < 5_000, `${total} bytes`);
 });

@@ -66,8 +66,6 @@ export const exchange = async request => {
   } catch (error) {
     if (!tokens || !isUnauthorized(error)) throw error;
     if (currentTokens() === tokens) await renewOnce(tokens);
-    // Using new tokens retires the old ones, so wait until they are safe in the keychain.
-    await renewal;
 
     const renewed = currentTokens();
     if (renewed?.userId !== tokens.userId) throw error;

@@ -16,7 +16,6 @@ export { default as Money } from './common/Money';
 export { ErrorNotice, Notice, OfflineNotice } from './common/Notice';
 export { default as PagedList } from './common/PagedList';
 export { default as Pills } from './common/Pills';
-export { default as Points } from './common/Points';
 export { default as ProgressBar } from './common/ProgressBar';
 export { default as Row } from './common/Row';
 export { default as Screen } from './common/Screen';

@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { describeProblem } from '#core/problems.js';
 import { useLanguage } from '../i18n';
+import { noteRefusedForm } from '../store/refusedForms';
 
 const read = (rules, values) => {
   const clean = { ...values };
@@ -48,7 +49,9 @@ const useForm = ({ rules, initial = {}, draft }) => {
 
   const validate = (names = Object.keys(rules)) => {
     show(names);
-    return names.every(name => !problems[name]);
+    const isValid = names.every(name => !problems[name]);
+    if (!isValid) noteRefusedForm();
+    return isValid;
   };
 
   const submit = save => async () => {
@@ -62,6 +65,7 @@ const useForm = ({ rules, initial = {}, draft }) => {
       setShown([]);
     } catch (error) {
       setFailure({ error, values });
+      noteRefusedForm();
     } finally {
       isBusy.current = false;
       setSubmitting(false);

@@ -16,8 +16,7 @@ export const ownDonationsQuery = () => listQuery('/me/donations');
 export const donationByKeyQuery = key => ({
   ...recordQuery('/me/donations', { idempotencyKey: key }),
   meta: { persist: false },
-  select: ({ items }) =>
-    items.find(donation => donation.idempotencyKey === key),
+  select: ({ items }) => items[0],
 });
 
 export const sendDonation = async ({ key, body }) => {

@@ -18,12 +18,14 @@ export const loadTokens = async () => {
   return tokens;
 };
 
+/** Using new tokens retires the old ones, so they are not used until they are safe in the keychain. */
 export const saveTokens = async next => {
-  tokens = next;
+  const before = tokens;
   await setGenericPassword(next.userId, JSON.stringify(next), {
     service,
     accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
   });
+  if (tokens === before) tokens = next;
 };
 
 export const clearTokens = async () => {

@@ -44,3 +44,11 @@ export const waitingPrompt = (bayana, phone) =>
       promptsTo(bayana, phone).findLast(({ status }) => status === 'pending')
         ?.reference ?? null,
   );
+
+/** What these finished requests cost on the wire: headers and bodies, both ways. */
+export async function bytesOf(requests) {
+  const sizes = await Promise.all(requests.map(request => request.sizes()));
+  return sizes
+    .flatMap(Object.values)
+    .reduce((sum, size) => sum + Math.max(0, size), 0);
+}

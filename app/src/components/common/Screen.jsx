@@ -1,17 +1,15 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import {
   KeyboardAvoidingView,
-  RefreshControl,
-  ScrollView,
   StatusBar,
   StyleSheet,
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import usePullToRefresh from '../../hooks/usePullToRefresh';
 import { colors, spacing } from '../../theme';
 import Gradient from './Gradient';
 import OfflineBanner from './OfflineBanner';
+import ScrollingBody from './ScrollingBody';
 import TitleBar from './TitleBar';
 
 const StatusBarInk = ({ onDark }) =>
@@ -33,7 +31,6 @@ const Screen = ({
   children,
 }) => {
   const insets = useSafeAreaInsets();
-  const pull = usePullToRefresh(onRefresh);
   const isAboveTabBar = useNavigation().getState().type === 'tab';
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
 
@@ -56,15 +53,14 @@ const Screen = ({
       )}
       <OfflineBanner />
       {scroll ? (
-        <ScrollView
+        <ScrollingBody
           ref={scrollRef}
           style={styles.body}
           contentContainerStyle={[styles.content, !bare && styles.padded]}
-          keyboardShouldPersistTaps="handled"
-          refreshControl={onRefresh && <RefreshControl {...pull} />}
+          onRefresh={onRefresh}
         >
           {children}
-        </ScrollView>
+        </ScrollingBody>
       ) : (
         <View style={styles.body}>{children}</View>
       )}

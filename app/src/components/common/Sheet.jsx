@@ -3,7 +3,6 @@ import {
   KeyboardAvoidingView,
   Modal,
   Pressable,
-  ScrollView,
   StyleSheet,
   View,
 } from 'react-native';
@@ -11,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, spacing } from '../../theme';
 import IconButton from './IconButton';
 import Row from './Row';
+import ScrollingBody from './ScrollingBody';
 import Text from './Text';
 
 /** `pinned` stays above what scrolls, and holds the sheet at full height while that changes. */
@@ -66,12 +66,9 @@ const Sheet = ({
             />
           </Row>
           {pinned ? <View style={styles.fixed}>{pinned}</View> : null}
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
+          <ScrollingBody contentContainerStyle={styles.content}>
             {children}
-          </ScrollView>
+          </ScrollingBody>
           {footer ? <View style={styles.fixed}>{footer}</View> : null}
         </View>
       </KeyboardAvoidingView>

@@ -1,13 +1,25 @@
+import { useContext, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useRefusedFormCount } from '../../store/refusedForms';
 import { spacing } from '../../theme';
 import Row from '../common/Row';
+import { RevealContext } from '../common/ScrollingBody';
 import Text from '../common/Text';
 
 const Field = ({ label, optional, error, hint, counter, style, children }) => {
   const { t } = useTranslation();
+  const frame = useRef(null);
+  const reveal = useContext(RevealContext);
+  const refusals = useRefusedFormCount();
+  const refusalsSeen = useRef(refusals);
+  useEffect(() => {
+    if (error && refusals !== refusalsSeen.current) reveal?.(frame.current);
+    refusalsSeen.current = refusals;
+  }, [error, refusals, reveal]);
+
   return (
-    <View style={[styles.field, style]}>
+    <View ref={frame} style={[styles.field, style]}>
       {label ? (
         <Row spread>
           <Text variant="label">{label}</Text>

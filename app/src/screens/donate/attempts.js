@@ -25,9 +25,9 @@ export const newAttempt = body => ({
   startedAt: Date.now(),
 });
 
-/** Stands for a donation whose key is not on this phone, so it can be followed but not sent again. */
 export const attemptOf = ({
   id,
+  idempotencyKey,
   campaignId,
   amountTzs,
   network,
@@ -35,6 +35,7 @@ export const attemptOf = ({
   anonymous,
   message,
 }) => ({
+  key: idempotencyKey,
   body: { campaignId, amountTzs, network, payerPhone, anonymous, message },
   startedAt: Date.now(),
   donationId: id,
@@ -60,6 +61,6 @@ export const loadAttempt = async campaignId => {
 
 export const forgetAttemptAt = async donation => {
   const saved = await loadAttempt(donation.campaignId);
-  if (saved?.donationId === donation.id)
+  if (saved?.key === donation.idempotencyKey)
     await removeAttempt(donation.campaignId);
 };
