@@ -13,3 +13,4 @@ for (const name of Object.getOwnPropertyNames(Intl)) {
 }
 delete globalThis.structuredClone;
 delete Crypto.prototype.subtle;
+delete Array.prototype.toSorted;
