@@ -4,7 +4,7 @@ import { once } from 'node:events';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 
-const COMMAND = path.join(import.meta.dirname, '../../server/cli/bayana.js');
+export const COMMAND = path.join(import.meta.dirname, '../../server/cli/bayana.js');
 const ERROR_LEVEL = 50;
 
 /** Runs `bayana` with only these settings. Resolves to `{code, stdout, stderr}`. */
