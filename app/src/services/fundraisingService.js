@@ -1,5 +1,6 @@
 import { api, listQuery, queryClient, recordQuery, refresh } from '../api';
 import { campaignQuery } from './campaignService';
+import { createOnce } from './createOnce';
 
 export const ownCampaignsQuery = () => listQuery('/me/campaigns');
 
@@ -20,12 +21,4 @@ export const editCampaign = (campaignId, fields) =>
   api.patch(`/campaigns/${campaignId}`, fields).then(showEverywhere);
 
 export const createCampaign = (fields, idempotencyKey) =>
-  api
-    .post('/campaigns', fields, {
-      headers: { 'Idempotency-Key': idempotencyKey },
-    })
-    .then(showEverywhere, error => {
-      if (error.code !== 'idempotency_conflict') throw error;
-      // An earlier try arrived though its reply was lost, and the form has changed since.
-      return editCampaign(error.details.id, fields);
-    });
+  createOnce('/campaigns', fields, idempotencyKey).then(showEverywhere);

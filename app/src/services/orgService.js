@@ -1,4 +1,5 @@
 import { api, listQuery, queryClient, recordQuery, refresh } from '../api';
+import { createOnce } from './createOnce';
 
 export const orgsQuery = ({ category, q }) =>
   listQuery('/orgs', { category, q });
@@ -22,8 +23,8 @@ const showEverywhere = org => {
   return org;
 };
 
-export const registerOrg = fields =>
-  api.post('/orgs', fields).then(showEverywhere);
+export const registerOrg = (fields, idempotencyKey) =>
+  createOnce('/orgs', fields, idempotencyKey).then(showEverywhere);
 
 export const editOrg = (orgId, fields) =>
   api.patch(`/orgs/${orgId}`, fields).then(showEverywhere);

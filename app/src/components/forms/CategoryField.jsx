@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CATEGORIES } from '#core/limits.js';
 import { colors, radius, spacing, tones } from '../../theme';
 import Icon from '../common/Icon';
@@ -8,12 +8,18 @@ import Touchable from '../common/Touchable';
 import CampaignCover from '../shared/CampaignCover';
 import Field from './Field';
 
+const THREE_COLUMNS_FROM = 320;
+const GAP_PERCENT = 2;
+
 const toggled = (list, item) =>
   list.includes(item) ? list.filter(other => other !== item) : [...list, item];
 
 /** One category, or with `multiple` a list of them. */
 const CategoryField = ({ label, value, onChange, multiple, error, hint }) => {
   const { t } = useTranslation();
+  const screen = useWindowDimensions();
+  const columns = screen.width / screen.fontScale >= THREE_COLUMNS_FROM ? 3 : 2;
+  const width = `${100 / columns - GAP_PERCENT}%`;
   return (
     <Field label={label} error={error} hint={hint}>
       <View
@@ -33,7 +39,7 @@ const CategoryField = ({ label, value, onChange, multiple, error, hint }) => {
               onPress={() =>
                 onChange(multiple ? toggled(value, category) : category)
               }
-              style={[styles.tile, isChosen && styles.chosen]}
+              style={[styles.tile, { width }, isChosen && styles.chosen]}
             >
               <CampaignCover category={category} style={styles.art} />
               <Text variant="label" align="center">
@@ -55,8 +61,6 @@ const CategoryField = ({ label, value, onChange, multiple, error, hint }) => {
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: {
-    flexGrow: 1,
-    minWidth: '30%',
     gap: 6,
     padding: spacing.xs,
     paddingBottom: spacing.sm,

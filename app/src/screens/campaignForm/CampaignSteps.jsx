@@ -1,22 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  ErrorNotice,
-  Notice,
-  OfflineNotice,
-  Screen,
-  showToast,
-  Text,
-} from '../../components';
 import { wasApproved } from '#core/campaigns.js';
-import useOnline from '../../hooks/useOnline';
+import { Button, Screen, showToast, Text } from '../../components';
+import { StandingNotice } from '../myCampaigns/Standing';
 import CauseStep from './CauseStep';
 import GoalStep from './GoalStep';
 import RestoredDraft from './RestoredDraft';
 import ReviewStep from './ReviewStep';
 import StepBar from './StepBar';
 import StoryStep from './StoryStep';
+import SubmitBar from './SubmitBar';
 import useCampaignForm from './useCampaignForm';
 import useSteps, { STEP_FIELDS, STEPS } from './useSteps';
 
@@ -32,7 +25,6 @@ const stepRefusedBy = error =>
 
 const CampaignSteps = ({ campaign, draft, onSaved, onDiscard }) => {
   const { t } = useTranslation();
-  const isOnline = useOnline();
   const { form, uploads, goesToReview, save } = useCampaignForm(
     campaign,
     draft,
@@ -68,30 +60,23 @@ const CampaignSteps = ({ campaign, draft, onSaved, onDiscard }) => {
       onBack={goBack}
       scrollRef={scrollRef}
       footer={
-        <>
-          <ErrorNotice error={form.error} />
-          {next ? (
-            <Button label={t('common.next')} onPress={goOn} />
-          ) : (
-            <>
-              <OfflineNotice>{t('campaignForm.offline')}</OfflineNotice>
-              {isOnline && uploads.problem && (
-                <Notice tone="warning">{uploads.problem}</Notice>
-              )}
-              <Button
-                label={t(
-                  goesToReview ? 'campaignForm.submit' : 'campaignForm.save',
-                )}
-                loading={form.isSubmitting}
-                disabled={!isOnline || !uploads.isReady}
-                onPress={finish}
-              />
-            </>
-          )}
-        </>
+        next ? (
+          <Button label={t('common.next')} onPress={goOn} />
+        ) : (
+          <SubmitBar
+            form={form}
+            uploads={uploads}
+            goesToReview={goesToReview}
+            offlineText={t('campaignForm.offline')}
+            onPress={finish}
+          />
+        )
       }
     >
       {wasRestored && !previous && <RestoredDraft onDiscard={onDiscard} />}
+      {campaign?.status === 'rejected' && (
+        <StandingNotice campaign={campaign} />
+      )}
       <Text role="heading" variant="title">
         {t(`campaignForm.steps.${step}.heading`)}
       </Text>

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { LIMITS } from '#core/limits.js';
 import {
   CategoryField,
@@ -29,6 +30,10 @@ const CauseStep = ({ form, isLocked }) => {
             {...form.field('category')}
           />
           <TextField
+            multiline
+            submitBehavior="blurAndSubmit"
+            enterKeyHint="done"
+            style={styles.title}
             label={t('campaignForm.title')}
             hint={t('campaignForm.titleHint')}
             max={LIMITS.title.max}
@@ -41,5 +46,7 @@ const CauseStep = ({ form, isLocked }) => {
     </>
   );
 };
+
+const styles = StyleSheet.create({ title: { minHeight: 92 } });
 
 export default CauseStep;

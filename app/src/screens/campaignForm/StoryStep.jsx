@@ -49,6 +49,7 @@ const StoryStep = ({ form, isLocked }) => {
         label={t('campaignForm.photos')}
         max={LIMITS.campaignPhotos}
         {...form.field('photos')}
+        error={form.error?.fields?.photoKeys}
       />
     </>
   );

@@ -1,15 +1,18 @@
 import { StyleSheet, View } from 'react-native';
 import { isEditable } from '#core/campaigns.js';
 import { spacing } from '../../theme';
+import MoneyPicture from '../ledger/MoneyPicture';
 import DailyChart from './DailyChart';
+import GoalCard from './GoalCard';
 import ManageCampaign from './ManageCampaign';
-import { GoalCard, MoneyCard } from './TotalsCards';
+import ReceiptsDue from './ReceiptsDue';
 
 const Overview = ({ campaign }) => (
   <View style={styles.overview}>
+    <ReceiptsDue campaignId={campaign.id} />
     <GoalCard campaign={campaign} />
     <DailyChart campaign={campaign} />
-    <MoneyCard campaign={campaign} />
+    <MoneyPicture campaignId={campaign.id} />
     {isEditable(campaign.status) && <ManageCampaign campaign={campaign} />}
   </View>
 );

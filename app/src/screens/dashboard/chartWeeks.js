@@ -1,7 +1,7 @@
 import { addDays, daysBetween } from '#core/dates.js';
 
 const DAYS_IN_WEEK = 7;
-const ROUND_STEPS = [1, 2, 3, 4, 5, 6, 8, 10];
+const ROUND_STEPS = [1, 1.5, 2, 3, 4, 5, 6, 8, 10];
 
 /** How many weeks, counted back from `lastDate`, it takes to reach the first donation. */
 export const countWeeks = (daily, lastDate) =>

@@ -4,9 +4,9 @@ import { Button, OfflineNotice, PagedList, Screen } from '../../components';
 import useOnline from '../../hooks/useOnline';
 import useRefreshOnFocus from '../../hooks/useRefreshOnFocus';
 import { ownCampaignsQuery } from '../../services/fundraisingService';
+import { useUnsentDraft } from '../campaignForm/campaignDraft';
 import DraftCard from './DraftCard';
 import OwnCampaignRow from './OwnCampaignRow';
-import { useUnsentDraft } from '../campaignForm/campaignDraft';
 
 const renderCampaign = ({ item }) => <OwnCampaignRow campaign={item} />;
 

@@ -1,14 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Notice, StatusChip } from '../../components';
+import { STATE_LOOKS } from '../campaign/StatusNotice';
 
 const LOOKS = {
-  draft: { tone: 'neutral', icon: 'pencil-outline' },
-  pending_review: { tone: 'warning', icon: 'clock-outline' },
-  rejected: { tone: 'danger' },
-  paused: { tone: 'warning', icon: 'pause-circle-outline' },
+  ...STATE_LOOKS,
   held: { tone: 'danger', icon: 'flag-outline' },
-  hidden: { tone: 'danger', icon: 'eye-off-outline' },
-  ended: { tone: 'neutral', icon: 'flag-checkered' },
 };
 
 /** What staff or reports have done to a campaign matters more to its owner than its status. */

@@ -1,24 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { v4 as newKey } from 'uuid';
 import { orgFields } from '#core/fields.js';
 import { LIMITS } from '#core/limits.js';
 import {
-  Button,
   CategoryField,
   DiscardGuard,
-  ErrorNotice,
   Notice,
-  OfflineNotice,
   RegionField,
   Screen,
   showToast,
   TextField,
 } from '../../components';
 import useForm from '../../hooks/useForm';
-import useOnline from '../../hooks/useOnline';
 import { keysOf, PhotosField, uploadedPhotos, useUploads } from '../../media';
 import { editOrg, registerOrg } from '../../services/orgService';
 import { useUser } from '../../store/session';
+import SubmitBar from '../campaignForm/SubmitBar';
 import GeneralCampaignField from './GeneralCampaignField';
 
 const valuesOf = org => ({
@@ -31,7 +30,7 @@ const valuesOf = org => ({
 const OrgForm = ({ org }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isOnline = useOnline();
+  const [idempotencyKey] = useState(() => newKey());
   const region = useUser()?.region;
   const form = useForm({
     rules: orgFields,
@@ -47,7 +46,7 @@ const OrgForm = ({ org }) => {
     const details = { ...fields, logoKey: keysOf(logo)[0] ?? null };
     const { id } = await (org
       ? editOrg(org.id, details)
-      : registerOrg(details));
+      : registerOrg(details, idempotencyKey));
     showToast(t(goesToReview ? 'campaignForm.sent' : 'campaignForm.saved'));
     if (!navigation.isFocused()) return;
     if (org) navigation.goBack();
@@ -58,25 +57,17 @@ const OrgForm = ({ org }) => {
     <Screen
       title={t(org ? 'orgs.form.editTitle' : 'orgs.form.newTitle')}
       footer={
-        <>
-          <OfflineNotice>{t('orgs.form.offline')}</OfflineNotice>
-          <ErrorNotice error={form.error} />
-          {isOnline && uploads.problem && (
-            <Notice tone="warning">{uploads.problem}</Notice>
-          )}
-          <Button
-            label={t(
-              goesToReview ? 'campaignForm.submit' : 'campaignForm.save',
-            )}
-            loading={form.isSubmitting}
-            disabled={!isOnline || !uploads.isReady}
-            onPress={() =>
-              form.validate()
-                ? send()
-                : showToast(t('campaignForm.checkFields'), 'danger')
-            }
-          />
-        </>
+        <SubmitBar
+          form={form}
+          uploads={uploads}
+          goesToReview={goesToReview}
+          offlineText={t('orgs.form.offline')}
+          onPress={() =>
+            form.validate()
+              ? send()
+              : showToast(t('campaignForm.checkFields'), 'danger')
+          }
+        />
       }
     >
       <TextField

@@ -1,17 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { formatNumber, formatTzs } from '#core/money.js';
+import { formatNumber } from '#core/money.js';
 import {
   Avatar,
   Card,
   Figures,
   GradientHeader,
   IconButton,
+  Money,
   Row,
   Text,
 } from '../../components';
-import { spacing } from '../../theme';
+import { colors, spacing } from '../../theme';
 import { OrgChip } from './OrgStanding';
 
 const OrgHeader = ({ org, isManager }) => {
@@ -36,7 +37,12 @@ const OrgHeader = ({ org, isManager }) => {
         <Row gap={spacing.lg}>
           <Avatar name={org.name} uri={org.logoUrl} size={68} />
           <View style={styles.words}>
-            <Text role="heading" variant="heading" color="white">
+            <Text
+              role="heading"
+              variant="heading"
+              color="white"
+              style={styles.name}
+            >
               {org.name}
             </Text>
             <OrgChip org={org} />
@@ -44,9 +50,14 @@ const OrgHeader = ({ org, isManager }) => {
         </Row>
       </GradientHeader>
       <Card overlap>
+        <View accessible style={styles.raised}>
+          <Money amountTzs={raisedTzs} variant="title" />
+          <Text variant="caption" color="muted">
+            {t('orgs.raised')}
+          </Text>
+        </View>
         <Figures
           items={[
-            { label: t('orgs.raised'), value: formatTzs(raisedTzs) },
             { label: t('orgs.campaigns'), value: formatNumber(campaignCount) },
             { label: t('orgs.donors'), value: formatNumber(donorCount) },
           ]}
@@ -59,6 +70,13 @@ const OrgHeader = ({ org, isManager }) => {
 const styles = StyleSheet.create({
   edgeToEdge: { marginTop: -spacing.lg, marginHorizontal: -spacing.lg },
   words: { flex: 1, gap: spacing.sm },
+  name: { marginRight: spacing.xxl },
+  raised: {
+    alignItems: 'center',
+    paddingBottom: spacing.md,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.border,
+  },
 });
 
 export default OrgHeader;

@@ -18,7 +18,12 @@ const SupportBar = ({ org: { generalCampaign }, isManager }) => {
 
   return (
     <>
-      <Text variant="small" color="muted" align="center">
+      <Text
+        variant="small"
+        color="muted"
+        align="center"
+        numberOfLines={generalCampaign ? 2 : undefined}
+      >
         {explain()}
       </Text>
       <Button

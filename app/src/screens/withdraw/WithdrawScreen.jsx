@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { itemsOf } from '../../api';
-import { Empty, Screen, Unloaded } from '../../components';
+import { Card, Empty, Fact, Screen, Unloaded } from '../../components';
 import { useCampaign, useCampaignTotals, useLiveCampaign } from '../../live';
 import { useWallets } from '../../services/walletService';
 import { isOpenWithdrawal } from '../../services/withdrawalService';
@@ -52,6 +52,7 @@ const WithdrawScreen = ({ route }) => {
     );
   }
 
+  const { code, supportContact } = campaign.data;
   const obstacle = obstacleTo(campaign.data, totals);
   if (!obstacle) {
     return (
@@ -73,9 +74,14 @@ const WithdrawScreen = ({ route }) => {
         message={t(`withdraw.obstacle.${obstacle}.message`, {
           minTzs: MIN_WITHDRAWAL_TZS,
           pendingTzs: totals.pendingTzs,
-          code: campaign.data.code,
+          code,
         })}
       />
+      {supportContact ? (
+        <Card>
+          <Fact label={t('donate.facts.support')} value={supportContact} />
+        </Card>
+      ) : null}
     </Screen>
   );
 };

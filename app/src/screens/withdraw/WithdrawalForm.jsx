@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { v4 as newKey } from 'uuid';
 import { formatNumber } from '#core/money.js';
 import { NETWORKS } from '#core/networks.js';
@@ -54,7 +54,6 @@ const WithdrawalForm = ({ campaign, wallets, availableTzs, onRequested }) => {
           )}
           {quote && <QuoteFacts quote={quote} />}
           <Button
-            variant="money"
             label={t('withdraw.review')}
             loading={isOnline && form.isValid && !quote && !quoteError}
             disabled={!isOnline || (form.isValid && !quote)}
@@ -64,7 +63,12 @@ const WithdrawalForm = ({ campaign, wallets, availableTzs, onRequested }) => {
       }
     >
       <BalanceBanner availableTzs={availableTzs}>
-        <Text variant="small" color="whiteSoft" numberOfLines={1}>
+        <Text
+          variant="small"
+          color="whiteSoft"
+          numberOfLines={1}
+          style={styles.title}
+        >
           {campaign.title}
         </Text>
       </BalanceBanner>
@@ -111,5 +115,8 @@ const WithdrawalForm = ({ campaign, wallets, availableTzs, onRequested }) => {
     </Screen>
   );
 };
+
+// Past this the banner is too light for white words.
+const styles = StyleSheet.create({ title: { maxWidth: '80%' } });
 
 export default WithdrawalForm;
