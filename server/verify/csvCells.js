@@ -1,5 +1,6 @@
-import { EAST_AFRICA_OFFSET_MS } from '#core/dates.js';
+import { EAST_AFRICA_OFFSET_MS, HOUR_MS, MINUTE_MS } from '#core/dates.js';
 import { hashEntry } from '#core/ledger/chain.js';
+import { ZERO_HASH } from '#core/ledger/totals.js';
 import { sha256 } from '../sha256.js';
 import { CannotCheck } from './CannotCheck.js';
 
@@ -12,16 +13,21 @@ const AS_EXPORTED = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/;
 const EXPONENT = /^\d+([.,]\d+)?e\+?\d+$/i;
 const SPREADSHEET_ERROR = /^(#|Err:)/;
 const LOSSES = {
-  at: 'dropped part of the time',
-  number: 'rounded a number',
-  error: 'put an error in place of a value',
+  time: 'A spreadsheet dropped part of the time',
+  digits: 'A spreadsheet rounded a number',
+  error: 'A spreadsheet put an error in place of a value',
+  value: 'A value is missing or cut short',
 };
 
 // `="..."` and a leading apostrophe are how a cell is kept as text.
-const textOf = cell => cell.replace(/^=?"(.*)"$|^'/, '$1').toLowerCase();
+const textOf = cell =>
+  cell
+    .normalize('NFKC')
+    .replace(/^=?"(.*)"$|^'/, '$1')
+    .toLowerCase();
 
 /** The first entry's `prevHash` is all zeros, which a spreadsheet takes for the number 0. */
-const hashOf = text => (/^0([.,]?0)*$/.test(text) ? '0'.repeat(64) : text);
+const hashOf = text => (/^0([.,]?0)*$/.test(text) ? ZERO_HASH : text);
 
 function numbersIn(text) {
   if (EXPONENT.test(text)) return [Number(text.replace(',', '.'))];
@@ -32,6 +38,15 @@ function numbersIn(text) {
     .filter(reading => !/[.,]\d\d?$/.test(reading))
     .map(reading => Number(reading.replace(/\D/g, '')))
     .concat(NaN);
+}
+
+/** The zone that a time names, or else those that it is likely to be in. */
+function offsetsOf(text) {
+  const [, sign, hours, minutes] =
+    /:[\d.,]+ ?([+-])(\d\d):?(\d\d)$/.exec(text) ?? [];
+  return sign
+    ? [Number(`${sign}1`) * (hours * HOUR_MS + minutes * MINUTE_MS)]
+    : [0, EAST_AFRICA_OFFSET_MS];
 }
 
 function timesIn(text) {
@@ -58,7 +73,7 @@ function timesIn(text) {
         fraction.padEnd(3, '0').slice(0, 3),
       ),
     )
-    .flatMap(moment => [moment, moment - EAST_AFRICA_OFFSET_MS])
+    .flatMap(moment => offsetsOf(text).map(offsetMs => moment - offsetMs))
     .map(moment => new Date(moment).toJSON());
   return [text, ...readings];
 }
@@ -82,25 +97,23 @@ function lostMilliseconds(entry) {
 function lossIn(texts, entry) {
   for (const [field, text] of Object.entries(texts)) {
     if (SPREADSHEET_ERROR.test(text)) return [field, LOSSES.error];
-    if (EXPONENT.test(text) && text.length < 64) return [field, LOSSES.number];
+    if (EXPONENT.test(text) && text.length < 64) return [field, LOSSES.digits];
   }
-  return lostMilliseconds(entry) ? ['at', LOSSES.at] : null;
+  if (Number.isNaN(entry.seq)) return ['seq', LOSSES.value];
+  if (entry.hash.length < 64) return ['hash', LOSSES.value];
+  return lostMilliseconds(entry) ? ['at', LOSSES.time] : null;
 }
 
 /** The entry that a row stands for. One that no reading of its cells seals is given as it reads. */
 export function entryOf({ line, cells }) {
-  if (!cells.hash)
-    throw new CannotCheck(
-      `Line ${line} has no hash, as when a download is cut short. Download ledger.csv again.`,
-    );
-
   const texts = Object.fromEntries(
     Object.entries(cells).map(([field, cell]) => [field, textOf(cell)]),
   );
+  const [seq] = numbersIn(texts.seq);
   const readings = numbersIn(texts.amountTzs).flatMap(amountTzs =>
     timesIn(texts.at.toUpperCase()).map(at => ({
       ...texts,
-      seq: numbersIn(texts.seq)[0],
+      seq,
       amountTzs,
       at,
       prevHash: hashOf(texts.prevHash),
@@ -112,7 +125,7 @@ export function entryOf({ line, cells }) {
   const [field, loss] = lossIn(texts, readings[0]) ?? [];
   if (!field) return readings[0];
   throw new CannotCheck(
-    `A spreadsheet ${loss}: on line ${line}, "${field}" reads ${JSON.stringify(cells[field])}. ` +
+    `${loss}: on line ${line}, "${field}" reads ${JSON.stringify(cells[field])}. ` +
       'Download ledger.csv again, and check it before saving it from a spreadsheet.',
   );
 }
