@@ -72,6 +72,7 @@ export function presentCampaign(settings, row) {
     edited: Boolean(row.editedAt),
     editedAt: row.editedAt,
     updatedAt: row.updatedAt,
+    supportContact: settings.SUPPORT_CONTACT ?? null,
   };
 }
 

@@ -2,7 +2,7 @@ import { changesTo } from '../changesTo.js';
 import { now } from '../clock.js';
 import { locked, newId } from '../db/index.js';
 import { holdAccount } from '../holdAccount.js';
-import { errors, invalid } from '../http/index.js';
+import { errors, findRepeat, invalid } from '../http/index.js';
 import { attachMedia } from '../media/index.js';
 import { keepIndexed, searchTextOf } from '../search/index.js';
 import { findVisibleOrg, isListed } from './access.js';
@@ -32,11 +32,19 @@ async function takeLinks(trx, org, { logoKey, generalCampaignId }) {
     });
 }
 
-export async function registerOrg(trx, user, fields) {
+/** @returns {Promise<{id: string, isRepeat?: boolean}>} */
+export async function registerOrg(trx, user, fields, idempotency) {
   await holdAccount(trx, user);
+  const earlier = await findRepeat(
+    trx('orgs').where({ ownerId: user.id }),
+    idempotency,
+  );
+  if (earlier) return { id: earlier.id, isRepeat: true };
+
   const createdAt = now();
   const org = {
     ...fields,
+    ...idempotency,
     id: newId(),
     createdAt,
     updatedAt: createdAt,
@@ -47,7 +55,7 @@ export async function registerOrg(trx, user, fields) {
   };
   await takeLinks(trx, org, fields);
   await trx('orgs').insert(org);
-  return org.id;
+  return { id: org.id };
 }
 
 export async function editOrg(trx, id, user, fields) {

@@ -7,7 +7,7 @@ import {
   search,
 } from '#core/fields.js';
 import { write } from '../db/index.js';
-import { fields, paging } from '../http/index.js';
+import { fields, paging, withStatus } from '../http/index.js';
 import { editOrg, registerOrg } from './editing.js';
 import { listApproved, listOwn, readProfile } from './reading.js';
 
@@ -47,10 +47,16 @@ export const routes = [
     summary: 'Register an NGO for review',
     access: 'user',
     body: orgBody,
+    idempotency: 'optional',
     status: 201,
-    async handle({ body, user }, services) {
-      const id = await write(services.db, trx => registerOrg(trx, user, body));
-      return readProfile(services, id, user);
+    async handle({ body, user, idempotency }, services) {
+      const { id, isRepeat } = await write(services.db, trx =>
+        registerOrg(trx, user, body, idempotency),
+      );
+      return withStatus(
+        isRepeat ? 200 : 201,
+        await readProfile(services, id, user),
+      );
     },
   },
   {

@@ -104,8 +104,8 @@ for (const [language, empty, markAll] of [
         ? 'Jina la pochi halilingani na jina la mwenye kampeni.'
         : null,
     }));
-    await write(bayana.db, trx => notify(trx, notices.reverse()));
-    await see(page, 'TSh 123,456,789');
+    await write(bayana.db, trx => notify(trx, notices));
+    await see(page, 'Jina la pochi');
     await checkScreen(page, 'notifications');
 
     await setOffline(page, true);

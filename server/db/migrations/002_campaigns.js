@@ -18,7 +18,9 @@ const createOrgs = knex =>
     column.key('generalCampaignId');
     table.text('searchText').notNullable();
     table.text('rejectReason');
+    column.idempotency();
     table.text('mission').notNullable();
+    table.unique(['ownerId', 'idempotencyKey']);
     table.index(['ownerId', 'serial']);
     table.index(['status', 'serial']);
   });
@@ -68,7 +70,8 @@ const createCampaigns = knex =>
 
     table.unique(['ownerId', 'idempotencyKey']);
     table.index(['ownerId', 'serial']);
-    table.index(['status', 'serial']);
+    // With the text in it, a search for a common term passes over campaigns without reading them.
+    table.index(['status', 'serial', 'searchText']);
     table.index(['status', 'category', 'serial']);
     table.index(['status', 'region', 'serial']);
     table.index(['status', 'recentDonorCount', 'serial']);
@@ -102,6 +105,7 @@ export async function up(knex) {
     column.time('resolvedAt');
     table.text('reason').notNullable();
     table.index(['reporterId', 'serial']);
+    table.index('targetId');
     table.unique(
       ['targetId', 'reporterId'],
       onlyWhere(knex, 'reports_one_open', '"resolvedAt" is null'),

@@ -1,4 +1,3 @@
-import { eastAfricaDate } from '#core/dates.js';
 import {
   campaignBody,
   donationBody,

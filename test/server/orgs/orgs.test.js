@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { ok, refused, startBayana } from '../../support/index.js';
+import { ok, refused, startBayana, withKey } from '../../support/index.js';
 import { idsAt, newsOf, openOrg, orgBody } from '../../support/moderation.js';
 
 const bayana = await startBayana();
@@ -40,6 +40,13 @@ test('each limit allows its edge and refuses what lies past it', async () => {
       Object.keys(fields),
     );
   }
+});
+
+test('registering again with the same key gives the same NGO', async () => {
+  const key = withKey();
+  const first = await ok(manager.post('/orgs', orgBody(), key));
+  const { status, body } = await manager.post('/orgs', orgBody(), key);
+  assert.deepEqual([status, body.id], [200, first.id]);
 });
 
 test('an NGO is public and verified only once approved, and is decided once', async () => {
