@@ -151,6 +151,8 @@ for (const language of ['sw', 'en']) {
     );
     await check(page, 'donate-failed', donate.notPaid.failed);
     await tap(page, common.retry);
+    // The first prompt is still unanswered, although the second has failed.
+    await see(page, donate.earlier.openTitle);
     await pay();
     await see(page, donate.waiting.title);
     await bayana.aggregator.approve(await waitingPrompt(bayana, donor.phone));

@@ -1,6 +1,12 @@
 import { HOUR_MS } from '#core/dates.js';
+import { DONATION_IN_FLIGHT } from '#core/states.js';
 import { api, listQuery, queryClient, recordQuery } from '../api';
 import { campaignQuery } from './campaignService';
+
+const RECENT_COUNT = 5;
+
+export const isInFlight = donation =>
+  DONATION_IN_FLIGHT.includes(donation?.status);
 
 export const networksQuery = () => ({
   ...recordQuery('/networks'),
@@ -17,6 +23,12 @@ export const donationByKeyQuery = key => ({
   ...recordQuery('/me/donations', { idempotencyKey: key }),
   meta: { persist: false },
   select: ({ items }) => items[0],
+});
+
+export const waitingDonationQuery = campaignId => ({
+  ...recordQuery('/me/donations', { campaignId, limit: RECENT_COUNT }),
+  meta: { persist: false },
+  select: ({ items }) => items.find(isInFlight),
 });
 
 export const sendDonation = async ({ key, body }) => {

@@ -37,6 +37,15 @@ const PagedList = ({
   const retry = () =>
     query.isFetchNextPageError ? query.fetchNextPage() : query.refetch();
 
+  const failure = isLoaded && query?.error && (
+    <ErrorNotice
+      error={query.error}
+      action={{ label: t('common.retry'), onPress: retry }}
+    />
+  );
+  // A phone that has run out of data still looks connected, so say above the rows that they may be old.
+  const reloadFailure = !query?.isFetchNextPageError && failure;
+
   return (
     <FlatList
       data={items}
@@ -53,7 +62,12 @@ const PagedList = ({
         <View style={{ paddingBottom: gap }}>{renderItem(row)}</View>
       )}
       ListHeaderComponent={
-        header ? <View style={styles.header}>{header}</View> : null
+        header || reloadFailure ? (
+          <View style={styles.header}>
+            {header}
+            {reloadFailure}
+          </View>
+        ) : null
       }
       ListEmptyComponent={
         isLoaded ? empty && <Empty {...empty} /> : <Unloaded query={query} />
@@ -61,12 +75,7 @@ const PagedList = ({
       ListFooterComponent={
         <View style={styles.footer}>
           {query?.isFetchingNextPage && <Loading />}
-          {isLoaded && (
-            <ErrorNotice
-              error={query?.error}
-              action={{ label: t('common.retry'), onPress: retry }}
-            />
-          )}
+          {query?.isFetchNextPageError && failure}
           {footer}
         </View>
       }

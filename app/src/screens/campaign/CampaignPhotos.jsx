@@ -99,9 +99,9 @@ const styles = StyleSheet.create({
     paddingTop: spacing.lg,
     backgroundColor: colors.navy,
   },
-  tall: { paddingTop: 140 },
+  tall: { paddingTop: '46%' },
   square: { borderRadius: 0 },
-  art: { height: 216 },
+  art: { width: '100%', aspectRatio: 1.6 },
   caption: {
     gap: spacing.sm,
     paddingTop: 56,

@@ -1,17 +1,26 @@
+import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { formatPhone } from '#core/phones.js';
 import { Notice } from '../../components';
+import { waitingDonationQuery } from '../../services/donationService';
 import useDonation from './useDonation';
 
 const EarlierAttemptNotice = ({ attempt: { donationId, body } }) => {
   const { t } = useTranslation();
   const status = useDonation(donationId, body.campaignId).data?.status;
-  const words = {
-    amountTzs: body.amountTzs,
-    phone: formatPhone(body.payerPhone),
-  };
+  const isOver = status === 'failed' || status === 'reversed';
+  // Behind a try that failed there can be an older one whose prompt is still out.
+  const waiting = useQuery({
+    ...waitingDonationQuery(body.campaignId),
+    enabled: isOver,
+  }).data;
+  const payment = isOver ? waiting : body;
+  if (!payment) return null;
 
-  if (status === 'failed' || status === 'reversed') return null;
+  const words = {
+    amountTzs: payment.amountTzs,
+    phone: formatPhone(payment.payerPhone),
+  };
   return status === 'succeeded' ? (
     <Notice
       role="alert"

@@ -37,6 +37,14 @@ const ThankYou = ({ donation }) => {
           subtitle={t('donate.thanks.receiptHelp')}
           onPress={open('Receipt')}
         />
+        {donation.supportContact ? (
+          <IconRow
+            icon="headset"
+            tone="neutral"
+            title={t('donate.facts.support')}
+            subtitle={donation.supportContact}
+          />
+        ) : null}
       </Card>
     </Screen>
   );

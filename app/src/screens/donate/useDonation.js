@@ -1,14 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { DONATION_IN_FLIGHT } from '#core/states.js';
 import { useIsInFeed, useIsLive } from '../../live';
 import { POLL_MS } from '../../live/connection';
-import { donationQuery, noteDonation } from '../../services/donationService';
+import {
+  donationQuery,
+  isInFlight,
+  noteDonation,
+} from '../../services/donationService';
 
 const LONGEST_POLL_MS = 30_000;
-
-export const isInFlight = donation =>
-  DONATION_IN_FLIGHT.includes(donation?.status);
 
 // The socket tells of a success, so beside it polls need only catch a refusal, and can thin out.
 const pollDelay = ({ data, dataUpdateCount }, isLive) => {
