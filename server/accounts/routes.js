@@ -119,4 +119,13 @@ export const routes = [
     status: 204,
     handle: ({ user }, { db }) => deleteAccount(db, user),
   },
+  {
+    method: 'get',
+    path: '/support',
+    summary: 'Whom to ask for help, also for someone who cannot sign in',
+    access: 'public',
+    handle: (_call, { settings }) => ({
+      contact: settings.SUPPORT_CONTACT ?? null,
+    }),
+  },
 ];

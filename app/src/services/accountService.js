@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 import { api, listQuery, recordQuery, refresh } from '../api';
+import { unlessGone } from '../api/unlessGone';
 import { endSession, setUser, startSession } from '../store/session';
 
 const deviceName = Platform.select({
@@ -39,10 +40,14 @@ export const givingQuery = {
   select: page => page.totals,
 };
 
+export const supportQuery = recordQuery('/support');
+
 export const devicesQuery = listQuery('/me/devices');
 
-export const removeDevice = id =>
-  api.delete(`/me/devices/${id}`).finally(() => refresh('/me/devices'));
+export const removeDevice = async id => {
+  await api.delete(`/me/devices/${id}`).catch(unlessGone);
+  await refresh('/me/devices');
+};
 
 /** Resolves to the time at which the codes may be asked for again. */
 export const requestNumberChange = async phone => {
@@ -51,7 +56,15 @@ export const requestNumberChange = async phone => {
 };
 
 export const confirmNumberChange = async answers => {
-  await setUser(await api.post('/me/phone/verify', answers));
+  const user = await api
+    .post('/me/phone/verify', answers)
+    .catch(async error => {
+      // The codes are also spent when an earlier try worked, and only its reply was lost.
+      const current = error.code === 'code_expired' && (await api.get('/me'));
+      if (current.phone !== answers.phone) throw error;
+      return current;
+    });
+  await setUser(user);
   refresh('/notifications');
 };
 

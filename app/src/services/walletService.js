@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { api, queryClient, recordQuery, refresh } from '../api';
+import { unlessGone } from '../api/unlessGone';
 
 const walletsQuery = recordQuery('/wallets');
 
@@ -28,6 +29,6 @@ export const addWallet = async details => {
 };
 
 export const removeWallet = async id => {
-  await api.delete(`/wallets/${id}`);
+  await api.delete(`/wallets/${id}`).catch(unlessGone);
   showInList(id);
 };

@@ -52,3 +52,9 @@ export async function addWalletByLookup(page, { wallets } = ENGLISH) {
   await tap(page, wallets.add.confirm);
   await page.getByText(wallets.add.question).waitFor({ state: 'detached' });
 }
+
+/** The server gets the next such request, and the phone never hears its answer. */
+export const loseNextReply = (page, url) =>
+  page.route(url, route => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });

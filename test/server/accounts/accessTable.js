@@ -180,6 +180,7 @@ export const ACCESS = {
       )[1],
     }),
   ],
+  'get /support': [anyone()],
   'get /health': [anyone()],
   'get /openapi.json': [anyone()],
 

@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatPhone } from '#core/phones.js';
 import { parseCode } from '#core/text.js';
-import { Button, CodeField, ErrorNotice } from '../../components';
+import { Button, CodeField, ErrorNotice, Mark } from '../../components';
 import { requestCode, signIn } from '../../services/accountService';
+import SupportContact from '../profile/SupportContact';
 import ResendButton from './ResendButton';
 import SignInFrame from './SignInFrame';
-import Wordmark from './Wordmark';
 
 const isComplete = code => !parseCode(code).problem;
 
@@ -36,7 +36,7 @@ const CodeScreen = ({ navigation, route }) => {
 
   return (
     <SignInFrame
-      top={<Wordmark />}
+      corner={<Mark onDark size={40} />}
       title={t('auth.code.title')}
       message={t('auth.code.message', {
         phone: formatPhone(phone).replace(/ /g, '\u00a0'),
@@ -70,6 +70,7 @@ const CodeScreen = ({ navigation, route }) => {
         label={t('auth.code.wrongNumber')}
         onPress={() => navigation.goBack()}
       />
+      <SupportContact />
     </SignInFrame>
   );
 };

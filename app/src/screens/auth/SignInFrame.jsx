@@ -3,9 +3,11 @@ import { GradientHeader, Screen, Text } from '../../components';
 import { colors, radius, spacing } from '../../theme';
 
 /** The gradient top and the white sheet that the screens before the tabs share. */
-const SignInFrame = ({ top, title, message, footer, children }) => (
+const SignInFrame = ({ top, corner, title, message, footer, children }) => (
   <Screen bare footer={footer}>
-    <GradientHeader overlap>{top}</GradientHeader>
+    <GradientHeader overlap action={corner} style={!top && styles.low}>
+      {top}
+    </GradientHeader>
     <View style={styles.sheet}>
       <View style={styles.words}>
         <Text role="heading" variant="title">
@@ -19,6 +21,7 @@ const SignInFrame = ({ top, title, message, footer, children }) => (
 );
 
 const styles = StyleSheet.create({
+  low: { paddingBottom: spacing.xxl },
   sheet: {
     flexGrow: 1,
     gap: spacing.lg,

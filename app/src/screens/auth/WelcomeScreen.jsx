@@ -1,21 +1,18 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import * as rules from '#core/fields.js';
 import {
   Button,
   ErrorNotice,
   PhoneField,
-  Points,
-  Row,
   Text,
   Touchable,
 } from '../../components';
 import useForm from '../../hooks/useForm';
 import { requestCode } from '../../services/accountService';
-import { sizes, spacing } from '../../theme';
-import LanguageSwitch from './LanguageSwitch';
+import { sizes } from '../../theme';
 import SignInFrame from './SignInFrame';
-import Wordmark from './Wordmark';
+import WelcomeTop from './WelcomeTop';
 
 const WelcomeScreen = ({ navigation }) => {
   const { t } = useTranslation();
@@ -26,17 +23,7 @@ const WelcomeScreen = ({ navigation }) => {
 
   return (
     <SignInFrame
-      top={
-        <View style={styles.top}>
-          <Row spread>
-            <Wordmark />
-            <LanguageSwitch />
-          </Row>
-          <Text variant="display" color="white">
-            {t('auth.welcome.motto')}
-          </Text>
-        </View>
-      }
+      top={<WelcomeTop />}
       title={t('auth.welcome.title')}
       message={t('auth.welcome.message')}
       footer={
@@ -61,23 +48,12 @@ const WelcomeScreen = ({ navigation }) => {
           </Text>
         </Text>
       </Touchable>
-      <View style={styles.promises}>
-        <Points
-          byIcon={{
-            'cellphone-check': t('auth.welcome.give'),
-            'lightning-bolt-outline': t('auth.welcome.watch'),
-            'receipt-text-check-outline': t('auth.welcome.follow'),
-          }}
-        />
-      </View>
     </SignInFrame>
   );
 };
 
 const styles = StyleSheet.create({
-  top: { gap: spacing.xl, paddingTop: spacing.sm },
   consent: { minHeight: sizes.target, justifyContent: 'center' },
-  promises: { marginTop: 'auto' },
 });
 
 export default WelcomeScreen;

@@ -14,6 +14,7 @@ import {
 import useForm from '../../hooks/useForm';
 import { requestNumberChange } from '../../services/accountService';
 import { useUser } from '../../store/session';
+import SupportContact from './SupportContact';
 
 const ChangeNumberScreen = ({ navigation }) => {
   const { t } = useTranslation();
@@ -57,6 +58,7 @@ const ChangeNumberScreen = ({ navigation }) => {
       <Notice icon="sim-off-outline" title={t('profile.number.lostTitle')}>
         {t('profile.number.lostMessage')}
       </Notice>
+      <SupportContact />
     </Screen>
   );
 };

@@ -3,12 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
-  Card,
   ConfirmSheet,
   Loaded,
-  Points,
   Screen,
-  Section,
   showToast,
 } from '../../components';
 import useRefreshOnFocus from '../../hooks/useRefreshOnFocus';
@@ -16,6 +13,7 @@ import {
   deleteAccount,
   deletionBlockersQuery,
 } from '../../services/accountService';
+import Consequences from './Consequences';
 import DeletionBlockers from './DeletionBlockers';
 
 const DeleteAccountScreen = () => {
@@ -47,29 +45,23 @@ const DeleteAccountScreen = () => {
           campaigns.length > 0 && <DeletionBlockers campaigns={campaigns} />
         }
       </Loaded>
-      <Section title={t('profile.deletion.goes')}>
-        <Card>
-          <Points
-            tone="danger"
-            byIcon={{
-              'account-off-outline': t('profile.deletion.goesDetails'),
-              'flag-checkered': t('profile.deletion.goesCampaigns'),
-              'cellphone-off': t('profile.deletion.goesDevices'),
-            }}
-          />
-        </Card>
-      </Section>
-      <Section title={t('profile.deletion.stays')}>
-        <Card>
-          <Points
-            tone="neutral"
-            byIcon={{
-              'book-open-outline': t('profile.deletion.staysAmounts'),
-              'receipt-text-outline': t('profile.deletion.staysReceipts'),
-            }}
-          />
-        </Card>
-      </Section>
+      <Consequences
+        title={t('profile.deletion.goes')}
+        tone="danger"
+        byIcon={{
+          'account-off-outline': t('profile.deletion.goesDetails'),
+          'flag-checkered': t('profile.deletion.goesCampaigns'),
+          'cellphone-off': t('profile.deletion.goesDevices'),
+        }}
+      />
+      <Consequences
+        title={t('profile.deletion.stays')}
+        tone="neutral"
+        byIcon={{
+          'book-open-outline': t('profile.deletion.staysAmounts'),
+          'receipt-text-outline': t('profile.deletion.staysReceipts'),
+        }}
+      />
       <ConfirmSheet
         danger
         visible={isAsking}

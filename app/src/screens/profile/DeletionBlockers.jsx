@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '#core/limits.js';
 import { Card, IconRow, Notice } from '../../components';
+import SupportContact from './SupportContact';
 
 const remedyFor = ({ availableTzs, pendingTzs }) => {
   if (pendingTzs > 0) return 'profile.deletion.remedy.pending';
@@ -33,6 +34,7 @@ const DeletionBlockers = ({ campaigns }) => {
           />
         ))}
       </Card>
+      <SupportContact />
     </>
   );
 };

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Card, IconBadge, Row, Screen, Text } from '../../components';
 import { spacing } from '../../theme';
+import SupportContact from './SupportContact';
 
 const TOPIC_ICONS = {
   held: 'database-outline',
@@ -27,6 +28,7 @@ const PrivacyScreen = () => {
           <Text>{t(`profile.privacy.${topic}.text`)}</Text>
         </Card>
       ))}
+      <SupportContact />
     </Screen>
   );
 };

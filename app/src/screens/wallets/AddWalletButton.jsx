@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components';
-import useOnline from '../../hooks/useOnline';
 import AddWalletSheet from './AddWalletSheet';
 
 const AddWalletButton = ({ onAdded, ...props }) => {
@@ -12,7 +11,6 @@ const AddWalletButton = ({ onAdded, ...props }) => {
       <Button
         icon="plus"
         label={t('wallets.add.title')}
-        disabled={!useOnline()}
         onPress={() => setAdding(true)}
         {...props}
       />

@@ -1,0 +1,16 @@
+import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { Text } from '../../components';
+import { supportQuery } from '../../services/accountService';
+
+const SupportContact = () => {
+  const { t } = useTranslation();
+  const contact = useQuery(supportQuery).data?.contact;
+  return contact ? (
+    <Text selectable variant="small" color="muted" align="center">
+      {t('profile.support', { contact })}
+    </Text>
+  ) : null;
+};
+
+export default SupportContact;
