@@ -43,7 +43,7 @@ export const gradients = {
   ],
   overPhoto: [
     { offset: 0, stopColor: colors.night, stopOpacity: 0 },
-    { offset: 0.35, stopColor: colors.night, stopOpacity: 0.66 },
+    { offset: 0.3, stopColor: colors.night, stopOpacity: 0.66 },
     { offset: 1, stopColor: colors.night, stopOpacity: 0.92 },
   ],
 };

@@ -22,11 +22,17 @@ const FeedRow = ({ item }) => {
           <Text variant="subheading" numberOfLines={2}>
             {item.donorName ?? t('common.anonymous')}
           </Text>
-          <Text variant="caption" color="muted">
-            {formatAgo(item.at, now)}
-          </Text>
+          <Row spread wrap gap={2}>
+            <Money
+              amountTzs={item.amountTzs}
+              variant="subheading"
+              style={styles.amount}
+            />
+            <Text variant="caption" color="muted">
+              {formatAgo(item.at, now)}
+            </Text>
+          </Row>
         </View>
-        <Money amountTzs={item.amountTzs} variant="subheading" />
       </Row>
       {item.message ? (
         <Text variant="small" color="muted">
@@ -39,6 +45,7 @@ const FeedRow = ({ item }) => {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, padding: spacing.md },
+  amount: { marginRight: spacing.sm },
   donor: { flex: 1, gap: 2 },
 });
 

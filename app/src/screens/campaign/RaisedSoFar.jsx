@@ -40,7 +40,7 @@ const RaisedSoFar = ({ campaign: { id, goalTzs, endDate }, isOpen }) => {
   return (
     <Card>
       <View>
-        <Row spread style={styles.heading}>
+        <Row spread wrap gap={spacing.xs} style={styles.heading}>
           <Text variant="label" color="muted">
             {t('campaign.raised')}
           </Text>
