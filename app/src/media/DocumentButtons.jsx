@@ -12,6 +12,7 @@ import { Button, ErrorNotice, Notice, OfflineNotice, Row } from '../components';
 import useOnline from '../hooks/useOnline';
 import { downloadTo } from '../services/mediaService';
 import { onSignOut } from '../store/session';
+import { spacing } from '../theme';
 import { wasCancelled } from './pickers';
 
 // On Android, other apps can be handed files from the caches only.
@@ -84,7 +85,7 @@ const DocumentButtons = ({ file, format, disabled }) => {
 };
 
 const styles = StyleSheet.create({
-  button: { flex: 1, alignSelf: 'stretch', paddingHorizontal: 8 },
+  button: { flex: 1, alignSelf: 'stretch', paddingHorizontal: spacing.sm },
 });
 
 export default DocumentButtons;

@@ -80,6 +80,15 @@ const FileSources = ({ kind, room, onAdd }) => {
 
   return (
     <>
+      {/* Above the buttons, where the user is looking: below them may be off the screen. */}
+      {last.obstacle && room > 0 ? (
+        <Obstacle {...last} onPickFile={() => addFrom('files')} />
+      ) : null}
+      {last.refusals?.length > 0 && (
+        <Notice role="alert" aria-live="polite" tone="danger">
+          {last.refusals.join('\n')}
+        </Notice>
+      )}
       {room > 0 && (
         <View style={styles.sources}>
           {SOURCES[kind].map(source => (
@@ -105,14 +114,6 @@ const FileSources = ({ kind, room, onAdd }) => {
             </Touchable>
           ))}
         </View>
-      )}
-      {last.obstacle && room > 0 ? (
-        <Obstacle {...last} onPickFile={() => addFrom('files')} />
-      ) : null}
-      {last.refusals?.length > 0 && (
-        <Notice role="alert" aria-live="polite" tone="danger">
-          {last.refusals.join('\n')}
-        </Notice>
       )}
     </>
   );

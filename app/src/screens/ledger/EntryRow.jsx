@@ -14,7 +14,7 @@ import {
 } from '../../components';
 import { useLanguage } from '../../i18n';
 import { spacing } from '../../theme';
-import { formatDateTime } from '../../utils/dates';
+import { formatDateTime, formatDay } from '../../utils/dates';
 import Fingerprint from './Fingerprint';
 
 const LOOKS = {
@@ -66,17 +66,17 @@ const EntryRow = ({ entry }) => {
       <Card onPress={open} style={styles.row}>
         <IconBadge icon="help" size={36} {...LOOKS[entry.type]} />
         <View style={styles.words}>
+          <Text variant="label">{title}</Text>
           <View style={styles.figure}>
-            <Text variant="label">{title}</Text>
+            <Text variant="caption" color="muted">
+              {`#${entry.seq} · ${formatDay(entry.at)}`}
+            </Text>
             <Money
               variant="label"
               color={entry.type === 'donation' ? 'money' : 'text'}
               amountTzs={entry.amountTzs}
             />
           </View>
-          <Text variant="caption" color="muted">
-            {`#${entry.seq} · ${formatDateTime(entry.at)}`}
-          </Text>
         </View>
         <Icon name="chevron-right" />
       </Card>
@@ -103,6 +103,7 @@ const styles = StyleSheet.create({
   figure: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },

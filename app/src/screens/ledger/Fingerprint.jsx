@@ -8,7 +8,7 @@ const Fingerprint = ({ label, hash }) => (
     <Text variant="caption" color="muted">
       {label}
     </Text>
-    <Text selectable variant="caption" style={styles.hash}>
+    <Text selectable variant="caption">
       {hash}
     </Text>
   </View>
@@ -17,11 +17,10 @@ const Fingerprint = ({ label, hash }) => (
 const styles = StyleSheet.create({
   box: {
     gap: 2,
-    padding: spacing.md,
+    padding: spacing.sm,
     borderRadius: radius.sm,
     backgroundColor: colors.page,
   },
-  hash: { fontVariant: ['tabular-nums'] },
 });
 
 export default Fingerprint;

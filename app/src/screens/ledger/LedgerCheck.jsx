@@ -97,6 +97,7 @@ const LedgerCheck = ({ campaignId }) => {
   const check = useLedgerCheck(campaignId);
   const { verdict } = check;
   const stage = stageOf(check);
+  const time = verdict && formatDateTime(verdict.at);
 
   return (
     <Card>
@@ -108,7 +109,9 @@ const LedgerCheck = ({ campaignId }) => {
           </Text>
           {verdict && stage !== 'checking' ? (
             <Text variant="small" color="muted">
-              {formatDateTime(verdict.at)}
+              {stage === 'sound' && verdict.seq > 0
+                ? t('ledger.check.upTo', { seq: verdict.seq, time })
+                : time}
             </Text>
           ) : null}
         </View>

@@ -2,11 +2,30 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { moneyPartsOf, TOTAL_HINTS, TOTAL_WORDS } from '#core/ledger/words.js';
-import { Card, Money, Notice, Section, Text } from '../../components';
+import { Card, Money, Notice, Row, Section, Text } from '../../components';
 import { useLanguage } from '../../i18n';
 import { useCampaignTotals } from '../../live';
 import { colors, radius, spacing } from '../../theme';
-import MoneyParts, { MoneyLine } from './MoneyParts';
+import MoneyBar from './MoneyBar';
+
+const MoneyLine = ({ testID, label, hint, amountTzs }) => (
+  <View accessible>
+    <Row spread style={styles.figure}>
+      <Text variant="label">{label}</Text>
+      <Money
+        testID={testID}
+        variant="label"
+        color={amountTzs === 0 ? 'muted' : 'text'}
+        amountTzs={amountTzs}
+      />
+    </Row>
+    {hint ? (
+      <Text variant="small" color="muted">
+        {hint}
+      </Text>
+    ) : null}
+  </View>
+);
 
 const MoneyPicture = ({ campaignId }) => {
   const { t } = useTranslation();
@@ -15,7 +34,7 @@ const MoneyPicture = ({ campaignId }) => {
   if (!totals) return null;
 
   const lineFor = field => ({
-    field,
+    testID: field,
     amountTzs: totals[field],
     label: TOTAL_WORDS[field][language],
     hint: TOTAL_HINTS[field][language],
@@ -26,6 +45,7 @@ const MoneyPicture = ({ campaignId }) => {
     .map(part => ({
       ...lineFor(part.field),
       ...part,
+      testID: `part-${part.field}`,
       // This is then only some of the spending, and one name must not stand for two amounts.
       ...(isAhead &&
         part.field === 'spentTzs' && { label: t('ledger.spentOfWithdrawn') }),
@@ -45,7 +65,7 @@ const MoneyPicture = ({ campaignId }) => {
             amountTzs={totals.raisedTzs}
           />
         </View>
-        <MoneyParts parts={parts} />
+        <MoneyBar parts={parts}>{part => <MoneyLine {...part} />}</MoneyBar>
         {totals.availableTzs < 0 && (
           <Notice tone="warning">{t('ledger.overdrawn')}</Notice>
         )}
@@ -70,6 +90,7 @@ const MoneyPicture = ({ campaignId }) => {
 };
 
 const styles = StyleSheet.create({
+  figure: { alignItems: 'flex-start', paddingTop: 1 },
   ahead: {
     padding: spacing.md,
     borderWidth: 1,

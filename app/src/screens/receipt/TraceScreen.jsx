@@ -1,24 +1,25 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { TOTAL_WORDS } from '#core/ledger/words.js';
+import { StyleSheet, View } from 'react-native';
+import { MONEY_PARTS } from '#core/ledger/words.js';
+import { formatNumber } from '#core/money.js';
 import {
   CampaignStrip,
   Card,
   Loaded,
+  Money,
   Notice,
   Screen,
   Section,
   Text,
 } from '../../components';
 import useRefreshOnFocus from '../../hooks/useRefreshOnFocus';
-import { useLanguage } from '../../i18n';
 import { donationQuery } from '../../services/donationService';
 import { traceQuery } from '../../services/updateService';
 import { formatDate } from '../../utils/dates';
-import MoneyParts from '../ledger/MoneyParts';
+import MoneyBar from '../ledger/MoneyBar';
 import SpendingRow from '../updates/SpendingRow';
 import NothingCredited from './NothingCredited';
-import { partsOf, traceSentence } from './traceWords';
 
 const Shares = ({ title, about, shares }) =>
   shares.length > 0 && (
@@ -38,21 +39,38 @@ const Shares = ({ title, about, shares }) =>
     </Section>
   );
 
+/** Reads down as one sentence: "Of your TSh 10,000, 6,200 paid for these 2 receipts, …" */
+const Split = ({ trace }) => {
+  const { t } = useTranslation();
+  const parts = MONEY_PARTS.filter(field => trace[field] > 0).map(field => ({
+    field,
+    amountTzs: trace[field],
+  }));
+  return (
+    <Card>
+      <View accessible>
+        <Text variant="label" color="muted">
+          {t('receipt.trace.ofYour')}
+        </Text>
+        <Money variant="display" color="text" amountTzs={trace.amountTzs} />
+      </View>
+      <MoneyBar parts={parts}>
+        {({ field, amountTzs }) => (
+          <Text testID="trace-part" style={styles.part}>
+            <Text variant="subheading">{formatNumber(amountTzs)}</Text>{' '}
+            {t(`receipt.trace.parts.${field}`, { count: trace.spent.length })}
+          </Text>
+        )}
+      </MoneyBar>
+    </Card>
+  );
+};
+
 const Trace = ({ trace }) => {
   const { t } = useTranslation();
-  const language = useLanguage();
   return (
     <>
-      <Card>
-        <Text variant="heading">{traceSentence(trace)}</Text>
-        <MoneyParts
-          parts={partsOf(trace).map(field => ({
-            field,
-            amountTzs: trace[field],
-            label: TOTAL_WORDS[field][language],
-          }))}
-        />
-      </Card>
+      <Split trace={trace} />
       <Shares title={t('receipt.trace.paidFor')} shares={trace.spent} />
       <Shares
         title={t('receipt.trace.ahead')}
@@ -108,5 +126,7 @@ const TraceScreen = ({ route, navigation }) => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({ part: { lineHeight: 20 } });
 
 export default TraceScreen;

@@ -28,7 +28,7 @@ export const linkMessage = campaign =>
 const lineFor = ({ anonymous, donorName, amountTzs }, at) => {
   const name =
     anonymous || !donorName ? i18n.t('common.anonymous') : plain(donorName);
-  return `${at + 1}. ${name} – ${formatTzs(amountTzs)}`;
+  return `${at + 1}. ${name} – ${formatTzs(amountTzs).replace(' ', '\u00a0')}`;
 };
 
 export const listMessage = (

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { colors } from '../../theme';
 import Picture from './Picture';
 
-const TIMES = 2.5;
+const TIMES = 2;
 
 /** A picture larger than its frame, opened at its middle and moved with a finger. */
 const Magnified = ({ uri, frame: { width, height } }) => {

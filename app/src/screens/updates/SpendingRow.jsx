@@ -43,6 +43,10 @@ const SpendingRow = ({ receipt, shareTzs, inset }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const Frame = inset ? Touchable : Card;
+  const share =
+    shareTzs === receipt.spentTzs
+      ? t('updates.spending.wholeShare')
+      : t('updates.spending.share', { spentTzs: receipt.spentTzs });
   const open = () =>
     navigation.navigate('Spending', {
       receiptId: receipt.id,
@@ -64,9 +68,7 @@ const SpendingRow = ({ receipt, shareTzs, inset }) => {
         )}
         {!inset && (
           <Text variant="caption" color="muted">
-            {shareTzs
-              ? t('updates.spending.share', { spentTzs: receipt.spentTzs })
-              : formatDate(receipt.createdAt)}
+            {shareTzs ? share : formatDate(receipt.createdAt)}
           </Text>
         )}
         <States receipt={receipt} />
