@@ -23,6 +23,13 @@ const FATES = {
   chargedTwiceAndRefunded: 2,
 };
 
+// A donation whose reply was lost exists even if its campaign paused before the donor's retry.
+const madeUnseen = (world, payerPhone) =>
+  world.readAll(
+    world.staff[0],
+    `/staff/payments?q=${encodeURIComponent(payerPhone)}`,
+  );
+
 async function donate(
   world,
   { number, donor, fundraiser, fault, taps, fields, steps },
@@ -55,6 +62,7 @@ async function donate(
     new Set(made.map(({ id }) => id)).size <= 1,
     'One key made two donations',
   );
+  if (made.length === 0) made.push(...(await madeUnseen(world, payerPhone)));
   if (made.length === 0) return null;
 
   const [{ id, reference }] = made;
