@@ -91,6 +91,12 @@ export const MONEY_PARTS = [
   'availableTzs',
 ];
 
+// With spending ahead, the bar holds only some of the spending, and one name must mean one amount.
+const SPENT_OF_WITHDRAWN = {
+  en: 'Withdrawn and spent',
+  sw: 'Zilizotolewa na kutumika',
+};
+
 /**
  * Those parts of a campaign's totals, each with its `share` of a bar. What was spent ahead is left
  * out, so that they sum to what was raised. A balance that a reversal took below zero has no share.
@@ -102,6 +108,10 @@ export function moneyPartsOf(totals) {
   const drawnTzs = amounts.reduce((sum, tzs) => sum + Math.max(0, tzs), 0);
   return amounts.map((amountTzs, index) => ({
     field: MONEY_PARTS[index],
+    words:
+      MONEY_PARTS[index] === 'spentTzs' && totals.spentAheadTzs > 0
+        ? SPENT_OF_WITHDRAWN
+        : TOTAL_WORDS[MONEY_PARTS[index]],
     amountTzs,
     share: amountTzs > 0 ? amountTzs / drawnTzs : 0,
   }));
@@ -148,6 +158,10 @@ export const FAULT_WORDS = {
   receipt_differs: ({ seq }) => ({
     en: `Entry ${seq} does not match your receipt.`,
     sw: `Rekodi ya ${seq} hailingani na risiti yako.`,
+  }),
+  receipt_misstated: ({ seq }) => ({
+    en: `The receipt of entry ${seq} is shown with another amount than was entered.`,
+    sw: `Risiti ya rekodi ya ${seq} inaonyesha kiasi tofauti na kilichoandikwa.`,
   }),
   file_swapped: ({ seq }) => ({
     en: `The receipt file of entry ${seq} is not the one that was entered.`,

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { EnvHttpProxyAgent, fetch, RetryAgent } from 'undici';
+import { Agent, fetch, RetryAgent } from 'undici';
 import { z } from 'zod';
 import { formatNumber } from '#core/money.js';
 import { showProgress } from '../cli/index.js';
@@ -14,7 +14,7 @@ const totals = z.looseObject({ seq: z.int(), hash: z.string() });
 const SHAPES = {
   campaign: totals.extend({ id }),
   entry: z.looseObject({ campaignId: id }),
-  receipt: z.object({ fileKey: id }),
+  receipt: z.object({ fileKey: id, spentTzs: z.number() }),
   page: z.object({
     items: z.array(z.looseObject({})),
     nextCursor: z.string().nullable(),
@@ -24,7 +24,7 @@ const SHAPES = {
 
 function connect(base) {
   // A busy server says how long to wait.
-  const dispatcher = new RetryAgent(new EnvHttpProxyAgent(), {
+  const dispatcher = new RetryAgent(new Agent(), {
     statusCodes: [429, 503],
     errorCodes: ['ECONNRESET', 'UND_ERR_SOCKET'],
   });
@@ -67,11 +67,13 @@ function connect(base) {
 async function checkFiles(server, receiptEntries) {
   const advance = showProgress('receipt files');
   const notes = [];
-  for (const { seq, ref, fileSha256 } of receiptEntries) {
-    const { fileKey } = await server.json(
+  for (const { seq, ref, amountTzs, fileSha256 } of receiptEntries) {
+    const { fileKey, spentTzs } = await server.json(
       `/receipts/${encodeURIComponent(ref)}`,
       SHAPES.receipt,
     );
+    if (spentTzs !== amountTzs)
+      return { fault: { kind: 'receipt_misstated', seq } };
     const { status, digest } = await server.file(fileKey);
     if (status === TAKEN_DOWN)
       notes.push(`The receipt file of seq ${seq} was taken down by staff.`);

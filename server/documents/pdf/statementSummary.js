@@ -94,14 +94,18 @@ export function drawWhereItIs(doc, top, { language, closing }) {
   let y = drawHeading(doc, top, WORDS[language].whereItIs);
   y = drawBar(doc, y + 6, parts) + 10;
 
-  const ahead = { field: 'spentAheadTzs', amountTzs: closing.spentAheadTzs };
-  for (const { field, amountTzs } of ahead.amountTzs > 0
+  const ahead = {
+    field: 'spentAheadTzs',
+    words: TOTAL_WORDS.spentAheadTzs,
+    amountTzs: closing.spentAheadTzs,
+  };
+  for (const { field, words, amountTzs } of ahead.amountTzs > 0
     ? [...parts, ahead]
     : parts) {
     if (PART_COLORS[field])
       doc.circle(x + 12, y + 6.5, 4).fill(PART_COLORS[field]);
     const style = { y, width, size: 10, color: INK.text };
-    write(doc, TOTAL_WORDS[field][language], { ...style, x: x + 24 });
+    write(doc, words[language], { ...style, x: x + 24 });
     write(doc, TOTAL_HINTS[field][language], {
       ...style,
       x: x + 164,

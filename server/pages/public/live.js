@@ -15,17 +15,19 @@ let framesMeanwhile = null;
 let failures = 0;
 
 function showTotals(totals) {
-  const shown = { ...totals, spentTzs: totals.spentTzs - totals.spentAheadTzs };
   for (const figure of findAll('[data-total]'))
-    figure.textContent = tzs(shown[figure.dataset.total]);
+    figure.textContent = tzs(totals[figure.dataset.total]);
   find('[data-donors]').textContent = totals.donorCount.toLocaleString('en');
   find('[data-hash]').textContent = totals.hash;
   find('progress')?.setAttribute('value', totals.raisedTzs);
 
+  const parts = { ...totals, spentTzs: totals.spentTzs - totals.spentAheadTzs };
+  for (const figure of findAll('b[data-part]'))
+    figure.textContent = tzs(parts[figure.dataset.part]);
   const wholeTzs = totals.raisedTzs - Math.min(0, totals.availableTzs) || 1;
   let x = 0;
-  for (const part of findAll('[data-part]')) {
-    const width = (Math.max(0, shown[part.dataset.part]) * 100) / wholeTzs;
+  for (const part of findAll('rect[data-part]')) {
+    const width = (Math.max(0, parts[part.dataset.part]) * 100) / wholeTzs;
     part.setAttribute('x', `${x}%`);
     part.setAttribute('width', `${width}%`);
     x += width;
@@ -59,7 +61,8 @@ function show(frame) {
   const { type, totals, status, donations = [] } = frame;
   const page = find('main').dataset;
   const added = totals.seq - page.seq;
-  const fresh = donations.filter(({ seq }) => seq > page.seq);
+  // A page that was fetched while its campaign was paused has no feed.
+  const fresh = donations.filter(({ seq }) => seq > page.seq && find('#feed'));
   if (added > 0) {
     showTotals(totals);
     fresh.reverse().forEach(showDonation);

@@ -96,6 +96,22 @@ test('the API, socket, page, CSV and PDF show the same totals', async t => {
   }
 });
 
+test('spending ahead of a withdrawal counts as spent everywhere', async () => {
+  const { campaign, path } = await raise(10_000);
+  await spend(owner, campaign, 5_000);
+  const page = textOfHtml(await ok(nobody.get(campaign.shareUrl)));
+  const statement = await textAt(nobody, `${path}/statement.pdf`);
+  for (const text of [page, statement]) {
+    const mentions = text.matchAll(
+      /Spent (?:with receipts|ahead) \D*(?:0 )?([\d,]+)/g,
+    );
+    assert.deepEqual(
+      Array.from(mentions, ([, amount]) => amount),
+      ['5,000', '5,000'],
+    );
+  }
+});
+
 test("no output gives a stranger or the owner an anonymous donor's name or a payer's number", async t => {
   const { campaign, path } = await raise(20_000);
   const watcher = await watch(bayana, campaign);

@@ -139,3 +139,14 @@ test('a swapped or missing receipt file is caught, and one that was taken down i
   );
   await assertVerdict(verify(other.shareUrl), 0, /seq 2 was taken down/);
 });
+
+test('a receipt that is listed with another amount than its entry is caught', async () => {
+  const other = (await raise(5_000)).campaign;
+  const { id } = await spend(owner, other, 1_000);
+  await bayana.db('receipts').where({ id }).update({ spentTzs: 4_000 });
+  await assertVerdict(
+    verify(other.shareUrl),
+    1,
+    /^FAULT at seq 2: .*another amount/,
+  );
+});
