@@ -129,7 +129,7 @@ export async function up(knex) {
     column.record();
     table.text('kind').notNullable();
     column.key('reference').notNullable();
-    column.reference('campaignId', 'campaigns');
+    column.reference('campaignId', 'campaigns').index();
     column.key('providerRef').index();
     table.text('details').notNullable();
     // The same trouble, reported again, opens nothing new.
