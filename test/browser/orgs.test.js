@@ -157,3 +157,19 @@ test('reporting an NGO for something else needs the details', async t => {
     'Its office has closed.',
   ]);
 });
+
+test('an update is reported from its campaign', async t => {
+  const { owner, campaign } = await fundCampaign(bayana, []);
+  const update = await ok(
+    owner.post(`/campaigns/${campaign.id}/updates`, { text: 'A test update' }),
+  );
+  const { page } = await openAsDonor(t, bayana, campaign);
+  await tap(page, 'Updates', 'tab');
+  await tap(page, 'Report this update');
+  await tap(page, 'It is offensive or harmful', 'radio');
+  await tap(page, 'Send report');
+  await see(page, 'Staff have your report');
+  assert.deepEqual(await reasonsAgainst('update', update), [
+    'It is offensive or harmful',
+  ]);
+});
