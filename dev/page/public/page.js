@@ -59,6 +59,8 @@ const page = view => html`
       <div class="handset">
         <iframe
           title="Bayana"
+          class=${view.appLoaded ? '' : 'launching'}
+          @load=${() => update({ appLoaded: true })}
           src=${view.standIns.appUrl}
           allow="clipboard-read; clipboard-write"
         ></iframe>

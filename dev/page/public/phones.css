@@ -25,6 +25,10 @@
   background: var(--ground);
 }
 
+.handset > .launching {
+  background: url('/assets/mark.svg') center / 72px no-repeat var(--navy);
+}
+
 .screen {
   position: relative;
   display: flex;

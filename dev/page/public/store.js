@@ -6,6 +6,7 @@ const readIgnored = () => JSON.parse(localStorage.getItem('ignored') ?? '[]');
 const view = {
   standIns: null,
   stopped: false,
+  appLoaded: false,
   tab: 'logins',
   notice: '',
   ignored: [],
