@@ -58,6 +58,7 @@ export const presentException = row => ({
     id: row.campaignId,
     code: row.code,
     title: row.title,
+    ownerId: row.ownerId,
   },
   status: row.closedAt ? 'closed' : 'open',
   resolution: row.resolution,

@@ -1,0 +1,20 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Card, IconRow } from '../../components';
+
+const CampaignLink = ({ campaign: { id, code, title }, tab }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Card flush>
+      <IconRow
+        icon="bullhorn-outline"
+        title={title}
+        subtitle={t('common.campaignByCode', { code })}
+        onPress={() => navigation.navigate('Campaign', { campaignId: id, tab })}
+      />
+    </Card>
+  );
+};
+
+export default CampaignLink;

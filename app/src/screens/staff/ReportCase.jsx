@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../components';
+import UpdateCard from '../updates/UpdateCard';
+import CampaignCase from './CampaignCase';
+import CampaignLink from './CampaignLink';
+import OrgCase from './OrgCase';
+import Person from './Person';
+
+/** A report, or what staff hid because of one: the reason, over the thing itself. */
+const ReportCase = ({
+  item: { targetType, target, reason, reporter, openReportCount },
+}) => {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Notice
+        tone="danger"
+        icon={reporter ? 'flag-outline' : 'eye-off-outline'}
+        title={
+          reporter
+            ? t(`staff.reported.${targetType}`)
+            : t('staff.hiddenBecause')
+        }
+      >
+        {reason}
+      </Notice>
+      {openReportCount > 1 && (
+        <Notice tone="warning">
+          {t('staff.openReports', { number: openReportCount })}
+        </Notice>
+      )}
+      {targetType === 'org' && <OrgCase item={target} />}
+      {targetType === 'campaign' && <CampaignCase item={target} />}
+      {targetType === 'update' && <UpdateCard update={target} />}
+      {targetType !== 'org' && (
+        <CampaignLink campaign={target.campaign ?? target} tab="updates" />
+      )}
+      {reporter && <Person title={t('staff.reporter')} person={reporter} />}
+    </>
+  );
+};
+
+export default ReportCase;
