@@ -1,30 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { nextEntry, replay } from '#core/ledger/chain.js';
-import {
-  applyEntry,
-  EMPTY_HEAD,
-  ENTRY_TYPES,
-  totalsOf,
-} from '#core/ledger/totals.js';
+import { replay } from '#core/ledger/chain.js';
+import { EMPTY_HEAD, ENTRY_TYPES, totalsOf } from '#core/ledger/totals.js';
 import { sha256 } from '../../server/sha256.js';
+import { AT, chainOf } from '../support/chains.js';
 
-const AT = '2027-01-07T09:30:00.000Z';
 const checking = { campaignId: 'c', sha256 };
-
-function chainOf(movements) {
-  let head = EMPTY_HEAD;
-  return movements.map(([type, amountTzs]) => {
-    const entry = nextEntry(
-      head,
-      { campaignId: 'c', type, amountTzs, ref: 'r', at: AT },
-      sha256,
-    );
-    head = applyEntry(head, entry);
-    return entry;
-  });
-}
 
 const anyChain = fc
   .array(

@@ -28,7 +28,7 @@ const WithdrawalCase = ({ item: withdrawal }) => {
         </Notice>
       ))}
       <Card>
-        <QuoteFacts quote={withdrawal}>
+        <QuoteFacts quote={withdrawal} netLabel={t('staff.walletGets')}>
           <Fact
             label={t('common.amount')}
             value={formatTzs(withdrawal.amountTzs)}

@@ -4,13 +4,13 @@ import { formatTzs } from '#core/money.js';
 import { Fact, Money } from '../../components';
 import { spacing } from '../../theme';
 
-const QuoteFacts = ({ quote: { feeTzs, netTzs }, children }) => {
+const QuoteFacts = ({ quote: { feeTzs, netTzs }, netLabel, children }) => {
   const { t } = useTranslation();
   return (
     <View aria-live="polite" style={styles.facts}>
       {children}
       <Fact label={t('withdraw.fee')} value={formatTzs(feeTzs)} />
-      <Fact strong label={t('withdraw.net')}>
+      <Fact strong label={netLabel ?? t('withdraw.net')}>
         <Money amountTzs={netTzs} variant="heading" />
       </Fact>
     </View>
