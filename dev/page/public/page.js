@@ -35,6 +35,11 @@ function tabButton(name, { tab, standIns }) {
   </button>`;
 }
 
+function openAtPhoneSize(event) {
+  event.preventDefault();
+  window.open(event.currentTarget.href, '_blank', 'popup,width=390,height=780');
+}
+
 const page = view => html`
   <header>
     <img src="/assets/mark.svg" alt="" />
@@ -54,7 +59,9 @@ const page = view => html`
     <section class="app">
       <h2>
         The app
-        <a href=${view.standIns.appUrl} target="_blank">Open a second window</a>
+        <a href=${view.standIns.appUrl} @click=${openAtPhoneSize}
+          >Open a second window</a
+        >
       </h2>
       <div class="handset">
         <iframe

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { addDemoData } from '../../dev/demo/index.js';
-import { LOGINS } from '../../dev/logins.js';
-import { ok, startBayana } from '../support/index.js';
+import { addDemoData } from '../../../dev/demo/index.js';
+import { LOGINS } from '../../../dev/logins.js';
+import { ok, startBayana } from '../../support/index.js';
 
 const QUEUES = [
   'campaign',
