@@ -33,7 +33,7 @@ function send(route, { caller, params, query, body, headers }) {
 }
 
 /** Each way to spoil a request, as a function from a good request to the part that differs. */
-function* spoilersOf(route, { params, query, body = {} }) {
+function* spoilersOf({ params, query, body }) {
   for (const name of Object.keys(params)) {
     for (const value of BAD_URL_VALUES)
       yield good => ({ params: { ...good.params, [name]: value } });
@@ -49,21 +49,22 @@ function* spoilersOf(route, { params, query, body = {} }) {
       yield good => ({ query: { ...good.query, [name]: value } });
     }
   }
+  for (const headers of BAD_HEADERS) yield () => ({ headers });
+  if (!body) return;
+
   for (const place of placesIn(body).keys()) {
     for (const json of BAD_JSON_VALUES)
       yield good => ({ body: placesIn(good.body)[place](json) });
   }
   for (const name of Object.keys(body))
     yield good => ({ body: { ...good.body, [name]: undefined } });
-  for (const bad of route.method === 'get' ? [] : BAD_BODIES)
-    yield () => ({ body: bad });
-  for (const headers of BAD_HEADERS) yield () => ({ headers });
+  for (const bad of BAD_BODIES) yield () => ({ body: bad });
 }
 
 async function checkRoute(route, newSample) {
   const faults = [];
   let sample = await newSample();
-  for (const spoil of spoilersOf(route, sample)) {
+  for (const spoil of spoilersOf(sample)) {
     const spoiled = spoil(sample);
     const { status, body } = await send(route, { ...sample, ...spoiled });
     const isExplained = status < 400 || route.produces || body.error?.message;

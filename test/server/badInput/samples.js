@@ -38,9 +38,14 @@ async function setScene(bayana) {
     ).receipts[0];
   const newWithdrawal = async () =>
     bayana.requestWithdrawal(owner, await funded(), 10_000);
+  const toEdit = {
+    campaign: await bayana.submitCampaign(owner),
+    org: await openOrg(bayana, owner),
+  };
   return {
     owner,
     org,
+    toEdit,
     campaign,
     funded,
     newReceipts,
@@ -52,7 +57,7 @@ async function setScene(bayana) {
 /** Values for the routes that use up what they are given, or that need something of their own. */
 function particularValues(
   bayana,
-  { owner, funded, newReceipts, postReceipt, newWithdrawal },
+  { owner, toEdit, funded, newReceipts, postReceipt, newWithdrawal },
 ) {
   const asNewcomer = prepare => async () => {
     const caller = await bayana.signIn();
@@ -84,7 +89,8 @@ function particularValues(
       accountName: 'Test Holder',
     })),
     'delete /wallets/:id': asNewcomer(bayana.addWallet),
-    'patch /campaigns/:id': () => bayana.submitCampaign(owner),
+    'patch /campaigns/:id': () => toEdit.campaign,
+    'patch /orgs/:id': () => toEdit.org,
     'post /campaigns/:id/submit': () =>
       bayana.submitCampaign(owner, { draft: true }),
     'post /campaigns/:id/pause': () => bayana.openCampaign(owner),
@@ -103,7 +109,6 @@ function particularValues(
       id: (await newWithdrawal()).id,
     }),
     'get /withdrawals/:id': newWithdrawal,
-    'patch /orgs/:id': () => openOrg(bayana, owner),
     'post /media': async () => ({ form: await photoForm() }),
     'post /staff/media/:key/takedown': async () => ({
       key: await uploadPhoto(owner),
