@@ -13,7 +13,7 @@ const poolOf = perServer(
       minThreads: 0,
       idleTimeout: 60_000,
       // On a machine with few cores, crediting comes first.
-      niceIncrement: 5,
+      niceIncrement: 3,
     }),
 );
 

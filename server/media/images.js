@@ -28,47 +28,40 @@ const refuseAsBroken = () => {
   throw brokenFile();
 };
 
-/** Only upright pixels are kept, so no location, comment or hidden content comes along. */
-async function readPixels(file) {
-  const image = sharp(file, { limitInputPixels: false, failOn: 'error' });
+/** Encodes the upright pixels afresh, so no location, comment or hidden content comes along. */
+async function clean(upload, format) {
+  const image = sharp(upload, { limitInputPixels: false, failOn: 'error' });
   const { width, height } = await image.metadata().catch(refuseAsBroken);
   if (width * height > MOST_PIXELS || Math.max(width, height) > LONGEST_SIDE_PX)
     throw tooManyPixels({ width, height });
 
-  const { data, info } = await image
+  return image
     .autoOrient()
     .resize(within(LIMITS.photoSidePx))
     .flatten({ background: 'white' })
-    .toColourspace('srgb')
-    .raw()
-    .toBuffer({ resolveWithObject: true })
+    .toFormat(format)
+    .toBuffer()
     .catch(refuseAsBroken);
-  return sharp(data, { raw: info });
 }
 
-async function shrink(pixels, { format, sidePx, mostBytes }, quality = 72) {
-  const bytes = await pixels
-    .clone()
-    .resize(within(sidePx))
-    .toFormat(format, { quality })
+/** Gives up some quality first, and then pixels, until the version fits. */
+async function shrink(file, version, quality = 72) {
+  const bytes = await sharp(file)
+    .resize(within(version.sidePx))
+    .toFormat(version.format, { quality })
     .toBuffer();
-  if (bytes.length <= mostBytes) return bytes;
-  return quality > 45
-    ? shrink(pixels, { format, sidePx, mostBytes }, quality - 15)
-    : shrink(
-        pixels,
-        { format, sidePx: Math.round(sidePx * 0.85), mostBytes },
-        quality,
-      );
+  if (bytes.length <= version.mostBytes) return bytes;
+  if (quality > 45) return shrink(file, version, quality - 15);
+  const sidePx = Math.round(version.sidePx * 0.85);
+  return shrink(file, { ...version, sidePx }, quality);
 }
 
 /** An uploaded image as it is served, and its smaller versions, by their file names. */
 export async function prepareImage(upload, format) {
-  const pixels = await readPixels(upload);
-  const options = format === 'jpeg' ? { quality: 82 } : {};
+  const file = await clean(upload, format);
   return {
-    file: await pixels.clone().toFormat(format, options).toBuffer(),
-    medium: await shrink(pixels, VERSIONS.medium),
-    small: await shrink(pixels, VERSIONS.small),
+    file,
+    medium: await shrink(file, VERSIONS.medium),
+    small: await shrink(file, VERSIONS.small),
   };
 }

@@ -92,6 +92,7 @@ li {
   align-items: baseline;
   gap: 0 0.75rem;
   padding: 0.625rem 0;
+  font-size: 0.9375rem;
   border-top: 1px solid var(--border);
 }
 li p {
