@@ -19,7 +19,7 @@ const TEST_SETTINGS = {
 /**
  * The real server on an empty database, wired to the stand-ins.
  *
- * @param {{env?: object, spawn?: boolean, postgresUrl?: string}} options `spawn` runs it as a
+ * @param {{env?: object, spawn?: boolean | {command: string[]}, postgresUrl?: string}} options `spawn` runs it as a
  *   process of its own, which can be killed and whose log can be read
  */
 export async function startBayana({
@@ -32,7 +32,7 @@ export async function startBayana({
     startAggregator({}),
     startSmsInbox({}),
   ]);
-  const start = spawn ? spawnServer : startServer;
+  const start = spawn ? env => spawnServer(env, spawn) : startServer;
   const envAt = port => ({
     ...TEST_SETTINGS,
     ...database.env,
