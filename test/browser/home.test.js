@@ -65,15 +65,15 @@ const untilSaved = (page, text) =>
 
 test('Home filters by category, and searches title and region as people type them', async t => {
   const page = await openHome(t);
-  await tap(page, 'Medical', 'radio');
-  await seeOnly(page, [newest.title]);
 
   for (const typed of ['  NG’OMBE ', 'pwani', 'Coast']) {
     await tap(page, 'Medical', 'radio');
+    await seeOnly(page, [newest.title]);
     await page.getByRole('searchbox').fill(typed);
     await see(page, 'No campaigns found');
     await tap(page, 'All', 'radio');
     await seeOnly(page, [oldest.title]);
+    await tap(page, 'Clear search');
   }
 });
 
@@ -196,4 +196,27 @@ test('when a campaign is paused, a stranger who is watching keeps only its ledge
     await page.getByRole('button', { name: 'Donate', exact: true }).count(),
     0,
   );
+});
+
+test('when staff hide a campaign, a stranger loses it and its donor keeps the ledger', async t => {
+  const campaign = await bayana.openCampaign(owner, {
+    title: 'Test appeal to be hidden',
+  });
+  const stranger = await openAsDonor(t, bayana, campaign);
+  const giver = await openAsDonor(t, bayana, campaign);
+  await bayana.donate(giver.donor, campaign);
+
+  const report = await ok(
+    stranger.donor.post('/reports', {
+      targetType: 'campaign',
+      targetId: campaign.id,
+      reason: 'A test report',
+    }),
+  );
+  await bayana.review('report', report.id, 'approve', 'A test decision');
+
+  await see(stranger.page, 'This campaign is not available');
+  await see(giver.page, 'Staff have hidden this campaign');
+  await seeRaised(giver.page, 'TSh 10,000');
+  assert.equal(await shown(giver.page, campaign.story).count(), 0);
 });

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createInstance } from 'i18next';
 import { initReactI18next, useTranslation } from 'react-i18next';
 import { formatNumber, formatTzs } from '#core/money.js';
+import { formatPhone } from '#core/phones.js';
 import en from './en';
 import sw from './sw';
 
@@ -20,9 +21,11 @@ i18n.use(initReactI18next).init({
   initAsync: false,
   interpolation: { escapeValue: false },
 });
-i18n.services.formatter.add('tzs', amountTzs =>
-  formatTzs(amountTzs).replace(' ', '\u00a0'),
-);
+
+const unbroken = format => value => format(value).replace(/ /g, '\u00a0');
+
+i18n.services.formatter.add('tzs', unbroken(formatTzs));
+i18n.services.formatter.add('phone', unbroken(formatPhone));
 i18n.services.formatter.add('number', formatNumber);
 
 export const setLanguage = async language => {

@@ -14,6 +14,7 @@ import {
   Touchable,
 } from '../../components';
 import { radius, spacing } from '../../theme';
+import { titleOf } from '../../utils/campaignTitle';
 import { formatDateTime } from '../../utils/dates';
 
 const OwnDonationRow = ({ donation }) => {
@@ -34,8 +35,7 @@ const OwnDonationRow = ({ donation }) => {
           <CampaignCover campaign={campaign} style={styles.cover} />
           <View style={styles.words}>
             <Text variant="subheading" numberOfLines={2}>
-              {campaign.title ??
-                t('common.campaignByCode', { code: campaign.code })}
+              {titleOf(campaign)}
             </Text>
             <Text variant="caption" color="muted">
               {formatDateTime(donation.createdAt)} ·{' '}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { PagedList, Screen, SegmentedTabs } from '../../components';
 import { useLiveCampaign } from '../../live';
 import { stateOf } from '../../services/campaignService';
+import { titleOf } from '../../utils/campaignTitle';
 import useLedgerTab from '../ledger/useLedgerTab';
 import useUpdatesTab from '../updates/useUpdatesTab';
 import CampaignBar from './CampaignBar';
@@ -30,8 +31,7 @@ const CampaignPage = ({ campaign, tab = 'story', onRefresh }) => {
   // Of a paused or ended campaign, a stranger is sent the accounts and nothing else.
   const isLedgerOnly = campaign.view === 'ledger';
   const openTab = isLedgerOnly ? 'ledger' : tab;
-  const title =
-    campaign.title ?? t('common.campaignByCode', { code: campaign.code });
+  const title = titleOf(campaign);
   const isOpen = stateOf(campaign) === 'active';
 
   const lists = {

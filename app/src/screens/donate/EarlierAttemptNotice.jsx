@@ -1,6 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { formatPhone } from '#core/phones.js';
 import { Notice } from '../../components';
 import { waitingDonationQuery } from '../../services/donationService';
 import useDonation from './useDonation';
@@ -19,7 +18,7 @@ const EarlierAttemptNotice = ({ attempt: { donationId, body } }) => {
 
   const words = {
     amountTzs: payment.amountTzs,
-    phone: formatPhone(payment.payerPhone),
+    phone: payment.payerPhone,
   };
   return status === 'succeeded' ? (
     <Notice

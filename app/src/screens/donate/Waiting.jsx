@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { NETWORKS } from '#core/networks.js';
-import { formatPhone } from '#core/phones.js';
 import {
   Button,
   Card,
@@ -44,7 +43,7 @@ const Waiting = ({ donation, readAt, notice, onStartOver }) => {
     network,
     menu,
     amountTzs: donation.amountTzs,
-    phone: formatPhone(donation.payerPhone).replace(/ /g, '\u00a0'),
+    phone: donation.payerPhone,
   };
 
   return (
