@@ -52,18 +52,8 @@ test('deletion waits for a donation in flight, for money available and for money
 });
 
 test('after a full life', async t => {
-  const {
-    person,
-    other,
-    othersCampaign,
-    gift,
-    unpaid,
-    campaign,
-    unapproved,
-    received,
-    update,
-    traces,
-  } = await liveFullLife(bayana);
+  const life = await liveFullLife(bayana);
+  const { person, other, campaign, traces } = life;
 
   await t.test(
     'the copy of their data has every part of it, and nothing of their donors',
@@ -100,7 +90,7 @@ test('after a full life', async t => {
     async () => {
       assert.ok((await placesOf(traces)).length > 20);
       await ok(person.delete('/me'));
-      await bayana.aggregator.approve(unpaid.reference);
+      await bayana.aggregator.approve(life.unpaid.reference);
       assert.deepEqual(await placesOf(traces), []);
     },
   );
@@ -130,7 +120,7 @@ test('after a full life', async t => {
     'the feed keeps their amounts with no name, and staff still find the reference',
     async () => {
       const { donations, raisedTzs } = await ok(
-        other.get(`/campaigns/${othersCampaign.id}`),
+        other.get(`/campaigns/${life.othersCampaign.id}`),
       );
       assert.deepEqual(
         donations.map(({ donorName }) => donorName),
@@ -139,8 +129,8 @@ test('after a full life', async t => {
       assert.equal(raisedTzs, 30_000);
       const staff = await bayana.signInStaff();
       assert.equal(
-        (await ok(staff.get(`/staff/payments?q=${gift.reference}`))).items[0]
-          .amountTzs,
+        (await ok(staff.get(`/staff/payments?q=${life.gift.reference}`)))
+          .items[0].amountTzs,
         10_000,
       );
     },
@@ -157,17 +147,17 @@ test('after a full life', async t => {
         ['ended', 'Surgery for […]', null],
       );
       assert.equal(
-        (await ok(other.get(`/donations/${received.id}/trace`))).spent[0]
+        (await ok(other.get(`/donations/${life.received.id}/trace`))).spent[0]
           .amountTzs,
         4000,
       );
 
       await eventually(() =>
-        refused(other.get(unapproved.photos[0].url), 404, 'not_found'),
+        refused(other.get(life.unapproved.photos[0].url), 404, 'not_found'),
       );
       for (const url of [
         photos[0].url,
-        update.receipts[0].url,
+        life.update.receipts[0].url,
         `/c/${campaign.code}`,
         `/campaigns/${campaign.id}/statement.pdf`,
       ])
@@ -179,7 +169,7 @@ test('after a full life', async t => {
     'what was never published stays out of sight, and the audit passes',
     async () => {
       await refused(
-        bayana.nobody.get(`/campaigns/${unapproved.id}`),
+        bayana.nobody.get(`/campaigns/${life.unapproved.id}`),
         404,
         'not_found',
       );

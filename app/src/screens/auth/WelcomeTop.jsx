@@ -31,7 +31,7 @@ const WelcomeTop = () => {
       </Row>
       {!isTyping && (
         <View style={styles.words}>
-          <Text variant="display" color="white">
+          <Text variant="display" color="white" style={styles.motto}>
             {t('auth.welcome.motto')}
           </Text>
           {minHeight >= PROMISES_FROM &&
@@ -50,6 +50,7 @@ const WelcomeTop = () => {
 const styles = StyleSheet.create({
   top: { gap: spacing.xl, paddingTop: spacing.sm },
   words: { gap: spacing.md, marginVertical: 'auto' },
+  motto: { marginBottom: spacing.sm },
 });
 
 export default WelcomeTop;
