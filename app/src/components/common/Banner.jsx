@@ -34,10 +34,11 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     borderColor: colors.ring,
   },
-  largeRing: { top: -70, right: -50, width: 210, height: 210, borderWidth: 30 },
+  // It starts below the top edge, where a header meets the strip behind the status bar.
+  largeRing: { top: 4, right: -76, width: 210, height: 210, borderWidth: 30 },
   smallRing: {
-    right: 70,
-    bottom: -64,
+    right: 104,
+    bottom: -76,
     width: 124,
     height: 124,
     borderWidth: 20,

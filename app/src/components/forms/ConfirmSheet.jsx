@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { reason } from '#core/fields.js';
+import { optional, reason } from '#core/fields.js';
 import { LIMITS } from '#core/limits.js';
 import useForm from '../../hooks/useForm';
 import Button from '../common/Button';
@@ -16,11 +16,16 @@ const OpenConfirmSheet = ({
   cancelLabel,
   danger,
   reasonLabel,
+  reasonOptional,
   onConfirm,
   children,
 }) => {
   const { t } = useTranslation();
-  const form = useForm({ rules: reasonLabel ? { reason } : {} });
+  const form = useForm({
+    rules: reasonLabel
+      ? { reason: reasonOptional ? optional(reason) : reason }
+      : {},
+  });
   const confirm = form.submit(async clean => {
     await onConfirm(clean.reason);
     onClose();
@@ -57,6 +62,7 @@ const OpenConfirmSheet = ({
         <TextField
           multiline
           label={reasonLabel}
+          optional={reasonOptional}
           max={LIMITS.reason.max}
           {...form.field('reason')}
         />
