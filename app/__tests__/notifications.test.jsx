@@ -5,9 +5,9 @@ import { renderHook, waitFor } from '@testing-library/react-native';
 import { NOTIFICATIONS } from '#core/notifications.js';
 import pushChannel from '#push-channel';
 import { api, queryClient } from '../src/api';
+import { topicOf } from '../src/push/topics';
 import usePush from '../src/push/usePush';
 import { screens } from '../src/routes/featureRoutes';
-import { topicOf } from '../src/screens/notifications/topics';
 
 jest.mock('#push-channel', () => ({
   register: jest.fn(),

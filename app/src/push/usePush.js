@@ -3,11 +3,8 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import pushChannel from '#push-channel';
 import { refresh } from '../api';
-import {
-  openNotification,
-  refreshTopic,
-} from '../screens/notifications/topics';
 import { savePushToken } from '../services/notificationService';
+import { openNotification, refreshTopic } from './topics';
 
 /**
  * The default export of the module that PUSH_CHANNEL names.

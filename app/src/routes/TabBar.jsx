@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CountBadge, Icon, Text, Touchable } from '../components';
-import useUnreadCount from '../screens/notifications/useUnreadCount';
+import useUnreadCount from '../hooks/useUnreadCount';
 import { colors, radius, sizes, spacing, tones } from '../theme';
 
 const ICONS = {

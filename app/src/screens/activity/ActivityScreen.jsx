@@ -3,10 +3,10 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { itemsOf } from '../../api';
 import { PagedList, Screen, SegmentedTabs } from '../../components';
+import useUnreadCount from '../../hooks/useUnreadCount';
 import { POLL_MS } from '../../live/connection';
 import { isInFlight, ownDonationsQuery } from '../../services/donationService';
 import useNotificationsTab from '../notifications/useNotificationsTab';
-import useUnreadCount from '../notifications/useUnreadCount';
 import GivingTotal from './GivingTotal';
 import OwnDonationRow from './OwnDonationRow';
 

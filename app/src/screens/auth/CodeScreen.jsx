@@ -3,10 +3,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatPhone } from '#core/phones.js';
 import { parseCode } from '#core/text.js';
-import { Button, CodeField, ErrorNotice, Mark } from '../../components';
+import {
+  Button,
+  CodeField,
+  ErrorNotice,
+  Mark,
+  ResendButton,
+  SupportContact,
+} from '../../components';
 import { requestCode, signIn } from '../../services/accountService';
-import SupportContact from '../profile/SupportContact';
-import ResendButton from './ResendButton';
 import SignInFrame from './SignInFrame';
 
 const isComplete = code => !parseCode(code).problem;

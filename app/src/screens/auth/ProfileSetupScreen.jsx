@@ -1,14 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { profileFields } from '#core/fields.js';
-import { Button, ErrorNotice, RadioCards } from '../../components';
+import {
+  Button,
+  ErrorNotice,
+  NameAndRegion,
+  RadioCards,
+} from '../../components';
 import { LANGUAGE_OPTIONS } from '../../constants/languages';
 import useForm from '../../hooks/useForm';
 import { setLanguage, useLanguage } from '../../i18n';
 import { saveProfile } from '../../services/accountService';
 import { signOut } from '../../services/sessionService';
 import { spacing } from '../../theme';
-import NameAndRegion from '../profile/NameAndRegion';
 import SignInFrame from './SignInFrame';
 import Wordmark from './Wordmark';
 

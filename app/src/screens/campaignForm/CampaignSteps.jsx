@@ -1,15 +1,20 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { wasApproved } from '#core/campaigns.js';
-import { Button, Screen, showToast, Text } from '../../components';
-import { StandingNotice } from '../myCampaigns/Standing';
+import {
+  Button,
+  Screen,
+  showToast,
+  StandingNotice,
+  SubmitBar,
+  Text,
+} from '../../components';
 import CauseStep from './CauseStep';
 import GoalStep from './GoalStep';
 import RestoredDraft from './RestoredDraft';
 import ReviewStep from './ReviewStep';
 import StepBar from './StepBar';
 import StoryStep from './StoryStep';
-import SubmitBar from './SubmitBar';
 import useCampaignForm from './useCampaignForm';
 import useSteps, { STEP_FIELDS, STEPS } from './useSteps';
 

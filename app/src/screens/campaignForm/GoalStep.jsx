@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { addDays, eastAfricaDate } from '#core/dates.js';
 import { LIMITS } from '#core/limits.js';
-import { AmountField, DateField, Pills } from '../../components';
-import WalletPicker from '../wallets/WalletPicker';
+import { AmountField, DateField, Pills, WalletPicker } from '../../components';
 
 const USUAL_DAYS = [14, 30, 90];
 

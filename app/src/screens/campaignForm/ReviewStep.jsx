@@ -6,6 +6,7 @@ import {
   Button,
   CampaignCover,
   Card,
+  Destination,
   Fact,
   Notice,
   Row,
@@ -15,7 +16,6 @@ import { previewUri } from '../../media';
 import { useWallets } from '../../services/walletService';
 import { radius, spacing } from '../../theme';
 import { formatDate } from '../../utils/dates';
-import Destination from '../withdraw/Destination';
 import { useLinkableOrgs } from './OrgLinkField';
 
 const Summary = ({ step, onEdit, children }) => {

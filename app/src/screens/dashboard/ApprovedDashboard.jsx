@@ -8,18 +8,18 @@ import {
   PagedList,
   Screen,
   SegmentedTabs,
+  WithdrawalSlip,
 } from '../../components';
+import useWithdrawals from '../../hooks/useWithdrawals';
 import { campaignDonationsQuery } from '../../services/campaignService';
 import ShareSheet from '../share/ShareSheet';
-import useWithdrawals from '../withdraw/useWithdrawals';
-import WithdrawalCard from '../withdraw/WithdrawalCard';
 import DashboardActions from './DashboardActions';
 import DashboardHeading from './DashboardHeading';
 import LiveBalance from './LiveBalance';
 import Overview from './Overview';
 
 const renderDonation = ({ item }) => <FeedRow item={item} />;
-const renderWithdrawal = ({ item }) => <WithdrawalCard withdrawal={item} />;
+const renderWithdrawal = ({ item }) => <WithdrawalSlip withdrawal={item} />;
 
 const ApprovedDashboard = ({ campaign, tab, onChangeTab }) => {
   const { t } = useTranslation();

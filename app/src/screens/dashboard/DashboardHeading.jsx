@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { CampaignStrip } from '../../components';
-import { StandingChip, StandingNotice } from '../myCampaigns/Standing';
+import { CampaignStrip, StandingChip, StandingNotice } from '../../components';
 
 const DashboardHeading = ({ campaign }) => {
   const navigation = useNavigation();

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { LiveDot, Text } from '../../components';
+import { BalanceBanner, LiveDot, Text } from '../../components';
 import { useCampaignTotals } from '../../live';
-import BalanceBanner from '../withdraw/BalanceBanner';
 
 const LiveBalance = ({ campaign }) => {
   const { t } = useTranslation();

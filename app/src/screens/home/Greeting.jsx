@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Avatar, IconButton, Row, Text, Touchable } from '../../components';
+import useUnreadCount from '../../hooks/useUnreadCount';
 import { useUser } from '../../store/session';
 import { colors, sizes, spacing } from '../../theme';
-import useUnreadCount from '../notifications/useUnreadCount';
 
 const Greeting = () => {
   const { t } = useTranslation();

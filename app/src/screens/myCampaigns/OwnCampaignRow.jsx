@@ -4,9 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { wasApproved } from '#core/campaigns.js';
 import { formatTzs } from '#core/money.js';
-import { CampaignRow, Fact } from '../../components';
+import {
+  CampaignRow,
+  Fact,
+  StandingChip,
+  StandingNotice,
+} from '../../components';
 import { colors, spacing } from '../../theme';
-import { StandingChip, StandingNotice } from './Standing';
 
 const OwnCampaignRow = ({ campaign }) => {
   const { t } = useTranslation();

@@ -7,9 +7,9 @@ import { describeNotification, NOTIFICATIONS } from '#core/notifications.js';
 import { Card, IconBadge, Text } from '../../components';
 import useNow from '../../hooks/useNow';
 import { useLanguage } from '../../i18n';
+import { openNotification, topicOf } from '../../push/topics';
 import { colors, radius, spacing } from '../../theme';
 import { formatAgo } from '../../utils/dates';
-import { openNotification, topicOf } from './topics';
 
 const NotificationRow = ({ notification }) => {
   const { t } = useTranslation();

@@ -11,13 +11,13 @@ import {
   RegionField,
   Screen,
   showToast,
+  SubmitBar,
   TextField,
 } from '../../components';
 import useForm from '../../hooks/useForm';
 import { keysOf, PhotosField, uploadedPhotos, useUploads } from '../../media';
 import { editOrg, registerOrg } from '../../services/orgService';
 import { useUser } from '../../store/session';
-import SubmitBar from '../campaignForm/SubmitBar';
 import GeneralCampaignField from './GeneralCampaignField';
 
 const valuesOf = org => ({

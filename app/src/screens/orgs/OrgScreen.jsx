@@ -1,6 +1,7 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import {
+  AboutOrg,
   Button,
   CampaignRow,
   Empty,
@@ -12,7 +13,6 @@ import {
 import useRefreshOnFocus from '../../hooks/useRefreshOnFocus';
 import { orgCampaignsQuery, orgQuery } from '../../services/orgService';
 import { useUser } from '../../store/session';
-import AboutOrg from './AboutOrg';
 import OrgHeader from './OrgHeader';
 import { OrgNotice } from './OrgStanding';
 import SupportBar from './SupportBar';

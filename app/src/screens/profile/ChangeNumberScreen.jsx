@@ -9,12 +9,12 @@ import {
   Notice,
   PhoneField,
   Screen,
+  SupportContact,
   Text,
 } from '../../components';
 import useForm from '../../hooks/useForm';
 import { requestNumberChange } from '../../services/accountService';
 import { useUser } from '../../store/session';
-import SupportContact from './SupportContact';
 
 const ChangeNumberScreen = ({ navigation }) => {
   const { t } = useTranslation();

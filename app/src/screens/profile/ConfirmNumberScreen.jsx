@@ -3,12 +3,18 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatPhone } from '#core/phones.js';
 import { parseCode } from '#core/text.js';
-import { Button, CodeField, ErrorNotice, Screen, Text } from '../../components';
+import {
+  Button,
+  CodeField,
+  ErrorNotice,
+  ResendButton,
+  Screen,
+  Text,
+} from '../../components';
 import {
   confirmNumberChange,
   requestNumberChange,
 } from '../../services/accountService';
-import ResendButton from '../auth/ResendButton';
 
 const NO_CODES = { oldCode: '', code: '' };
 

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '#core/limits.js';
-import { Card, IconRow, Notice } from '../../components';
-import SupportContact from './SupportContact';
+import { Card, IconRow, Notice, SupportContact } from '../../components';
 
 const remedyFor = ({ availableTzs, pendingTzs }) => {
   if (pendingTzs > 0) return 'profile.deletion.remedy.pending';

@@ -4,6 +4,7 @@ import {
   Button,
   DiscardGuard,
   ErrorNotice,
+  NameAndRegion,
   Screen,
   showToast,
   TextField,
@@ -12,7 +13,6 @@ import useForm from '../../hooks/useForm';
 import { useLanguage } from '../../i18n';
 import { saveProfile } from '../../services/accountService';
 import { useUser } from '../../store/session';
-import NameAndRegion from './NameAndRegion';
 
 const DetailsScreen = ({ navigation }) => {
   const { t } = useTranslation();

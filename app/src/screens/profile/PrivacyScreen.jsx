@@ -1,7 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { Card, IconBadge, Row, Screen, Text } from '../../components';
+import {
+  Card,
+  IconBadge,
+  Row,
+  Screen,
+  SupportContact,
+  Text,
+} from '../../components';
 import { spacing } from '../../theme';
-import SupportContact from './SupportContact';
 
 const TOPIC_ICONS = {
   held: 'database-outline',

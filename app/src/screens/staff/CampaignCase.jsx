@@ -6,15 +6,15 @@ import { regionName } from '#core/regions.js';
 import {
   CampaignCover,
   Card,
+  Destination,
   Fact,
   Notice,
   Section,
+  Story,
   Text,
   Touchable,
 } from '../../components';
 import { radius } from '../../theme';
-import Story from '../campaign/Story';
-import Destination from '../withdraw/Destination';
 import Person from './Person';
 
 const CampaignCase = ({ item: campaign }) => {

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Avatar, Card, Row, Text, Touchable } from '../../components';
+import { AboutOrg, Avatar, Card, Row, Text, Touchable } from '../../components';
 import { spacing } from '../../theme';
-import AboutOrg from '../orgs/AboutOrg';
 import Person from './Person';
 
 const OrgCase = ({ item: org }) => {

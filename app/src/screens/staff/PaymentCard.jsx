@@ -17,7 +17,7 @@ import {
 import { recheckPayment } from '../../services/staffService';
 import { colors, spacing } from '../../theme';
 import { formatDateTime } from '../../utils/dates';
-import walletLine from '../wallets/walletLine';
+import walletLine from '../../utils/walletLine';
 
 const PaymentCard = ({ payment }) => {
   const { t } = useTranslation();

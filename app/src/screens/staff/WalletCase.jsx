@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { NETWORKS } from '#core/networks.js';
-import { Card, Notice } from '../../components';
-import Destination from '../withdraw/Destination';
+import { Card, Destination, Notice } from '../../components';
 import Person from './Person';
 
 const WalletCase = ({ item: wallet }) => {

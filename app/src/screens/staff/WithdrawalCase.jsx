@@ -1,10 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { TOTAL_WORDS } from '#core/ledger/words.js';
 import { formatTzs } from '#core/money.js';
-import { Card, Fact, Notice, Section } from '../../components';
+import {
+  Card,
+  Destination,
+  Fact,
+  Notice,
+  QuoteFacts,
+  Section,
+} from '../../components';
 import { formatDateTime } from '../../utils/dates';
-import Destination from '../withdraw/Destination';
-import QuoteFacts from '../withdraw/QuoteFacts';
 import CampaignLink from './CampaignLink';
 import Person from './Person';
 

@@ -1,5 +1,5 @@
 import { formatTzs } from '#core/money.js';
-import walletLine from '../wallets/walletLine';
+import walletLine from '../../utils/walletLine';
 import CampaignCase from './CampaignCase';
 import ExceptionCase from './ExceptionCase';
 import OrgCase from './OrgCase';

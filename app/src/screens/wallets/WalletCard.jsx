@@ -12,7 +12,7 @@ import {
 } from '../../components';
 import { spacing } from '../../theme';
 import { formatDate } from '../../utils/dates';
-import walletLine from './walletLine';
+import walletLine from '../../utils/walletLine';
 
 const CHIPS = {
   verified: { tone: 'success', icon: 'check-decagram' },

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  AddWalletButton,
   ConfirmSheet,
   Notice,
   PagedList,
@@ -9,9 +10,8 @@ import {
   Text,
 } from '../../components';
 import { removeWallet, useWallets } from '../../services/walletService';
-import AddWalletButton from './AddWalletButton';
+import walletLine from '../../utils/walletLine';
 import WalletCard from './WalletCard';
-import walletLine from './walletLine';
 
 /** With `oldPhone`, this is the last step of a change of number. */
 const WalletsScreen = ({ route }) => {

@@ -1,10 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatTzs } from '#core/money.js';
-import { ConfirmSheet, Fact } from '../../components';
+import { ConfirmSheet, Destination, Fact, QuoteFacts } from '../../components';
 import { requestWithdrawal } from '../../services/withdrawalService';
-import Destination from './Destination';
-import QuoteFacts from './QuoteFacts';
 
 /** Holds the quote that it opened with, so that the fee never changes without a word. */
 const RequestSheet = ({

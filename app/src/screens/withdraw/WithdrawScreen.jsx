@@ -1,12 +1,18 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { itemsOf } from '../../api';
-import { Card, Empty, Fact, Screen, Unloaded } from '../../components';
+import {
+  BalanceBanner,
+  Card,
+  Empty,
+  Fact,
+  Screen,
+  Unloaded,
+} from '../../components';
+import useWithdrawals from '../../hooks/useWithdrawals';
 import { useCampaign, useCampaignTotals, useLiveCampaign } from '../../live';
 import { useWallets } from '../../services/walletService';
 import { isOpenWithdrawal } from '../../services/withdrawalService';
-import BalanceBanner from './BalanceBanner';
-import useWithdrawals from './useWithdrawals';
 import WithdrawalForm from './WithdrawalForm';
 import WithdrawalProgress from './WithdrawalProgress';
 import { MIN_WITHDRAWAL_TZS, obstacleTo } from './withdrawalRules';

@@ -6,17 +6,17 @@ import { formatNumber } from '#core/money.js';
 import { NETWORKS } from '#core/networks.js';
 import {
   AmountField,
+  BalanceBanner,
   Button,
   ErrorNotice,
   Notice,
   OfflineNotice,
+  QuoteFacts,
   Screen,
   Text,
+  WalletPicker,
 } from '../../components';
 import useOnline from '../../hooks/useOnline';
-import WalletPicker from '../wallets/WalletPicker';
-import BalanceBanner from './BalanceBanner';
-import QuoteFacts from './QuoteFacts';
 import RemainderWarning from './RemainderWarning';
 import RequestSheet from './RequestSheet';
 import useWithdrawalForm from './useWithdrawalForm';

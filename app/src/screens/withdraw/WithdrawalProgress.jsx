@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Empty, Screen } from '../../components';
+import { Button, Empty, Screen, WithdrawalSlip } from '../../components';
 import { isOpenWithdrawal } from '../../services/withdrawalService';
-import WithdrawalCard from './WithdrawalCard';
 
 const LOOKS = {
   open: { icon: 'clock-outline', tone: 'warning' },
@@ -48,7 +47,7 @@ const WithdrawalProgress = ({ withdrawal, onRefresh, onStartAgain }) => {
           message={t(`withdraw.outcome.${outcome}.message`)}
         />
       </View>
-      <WithdrawalCard withdrawal={withdrawal} />
+      <WithdrawalSlip withdrawal={withdrawal} />
     </Screen>
   );
 };

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatTzs } from '#core/money.js';
-import { Fact, Money } from '../../components';
-import { spacing } from '../../theme';
+import { spacing } from '../../../theme';
+import Fact from '../../common/Fact';
+import Money from '../../common/Money';
 
 const QuoteFacts = ({ quote: { feeTzs, netTzs }, netLabel, children }) => {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { notificationsQuery } from '../../services/notificationService';
+import { notificationsQuery } from '../services/notificationService';
 
 const unreadCountOf = ({ pages }) => pages[0].unreadCount;
 

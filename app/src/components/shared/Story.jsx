@@ -2,16 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
-import {
-  CampaignCover,
-  Card,
-  Fact,
-  IconRow,
-  Text,
-  Touchable,
-} from '../../components';
 import { radius, spacing } from '../../theme';
 import { formatDate } from '../../utils/dates';
+import Card from '../common/Card';
+import Fact from '../common/Fact';
+import IconRow from '../common/IconRow';
+import Text from '../common/Text';
+import Touchable from '../common/Touchable';
+import CampaignCover from './CampaignCover';
 
 const Story = ({ campaign }) => {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components';
+import Button from '../../common/Button';
 import AddWalletSheet from './AddWalletSheet';
 
 const AddWalletButton = ({ onAdded, ...props }) => {

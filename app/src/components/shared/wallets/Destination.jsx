@@ -1,7 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { IconBadge, Row, Text } from '../../components';
-import { spacing } from '../../theme';
-import walletLine from '../wallets/walletLine';
+import { spacing } from '../../../theme';
+import walletLine from '../../../utils/walletLine';
+import IconBadge from '../../common/IconBadge';
+import Row from '../../common/Row';
+import Text from '../../common/Text';
 
 const Destination = ({ wallet }) => (
   <Row accessible gap={spacing.md}>

@@ -1,7 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { Button, ErrorNotice, showToast } from '../../components';
-import useNow from '../../hooks/useNow';
+import useNow from '../../../hooks/useNow';
+import Button from '../../common/Button';
+import { ErrorNotice } from '../../common/Notice';
+import { showToast } from '../../common/toasts';
 
 /** Counts down to `firstAt`. `request()` resolves to the time at which it may be called again. */
 const ResendButton = ({ firstAt, request, onSent }) => {

@@ -1,7 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { regionName } from '#core/regions.js';
-import { Card, Fact, Row, Section, StatusChip, Text } from '../../components';
 import { CATEGORY_ICONS } from '../../constants/categories';
+import Card from '../common/Card';
+import Fact from '../common/Fact';
+import Row from '../common/Row';
+import Section from '../common/Section';
+import StatusChip from '../common/StatusChip';
+import Text from '../common/Text';
 
 const AboutOrg = ({ org }) => {
   const { t, i18n } = useTranslation();

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Button, ErrorNotice, Notice, OfflineNotice } from '../../components';
 import useOnline from '../../hooks/useOnline';
+import Button from '../common/Button';
+import { ErrorNotice, Notice, OfflineNotice } from '../common/Notice';
 
 /** The foot of a form that has photos, and that staff may have to review. */
 const SubmitBar = ({ form, uploads, goesToReview, offlineText, onPress }) => {

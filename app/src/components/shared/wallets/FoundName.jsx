@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { IconBadge, Text } from '../../components';
-import { colors, radius, spacing } from '../../theme';
-import walletLine from './walletLine';
+import { colors, radius, spacing } from '../../../theme';
+import walletLine from '../../../utils/walletLine';
+import IconBadge from '../../common/IconBadge';
+import Text from '../../common/Text';
 
 const FoundName = ({ wallet }) => {
   const { t } = useTranslation();

@@ -1,5 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Banner, Money, Row, Text } from '../../components';
+import Banner from '../../common/Banner';
+import Money from '../../common/Money';
+import Row from '../../common/Row';
+import Text from '../../common/Text';
 
 const BalanceBanner = ({ availableTzs, badge, children }) => {
   const { t } = useTranslation();

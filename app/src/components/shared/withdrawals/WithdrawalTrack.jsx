@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { WITHDRAWAL_OPEN } from '#core/states.js';
-import { Row } from '../../components';
-import { colors, radius, spacing } from '../../theme';
+import { colors, radius, spacing } from '../../../theme';
+import Row from '../../common/Row';
 
 const STAGES = [...WITHDRAWAL_OPEN, 'paid'];
 

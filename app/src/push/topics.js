@@ -1,5 +1,5 @@
-import { refresh } from '../../api';
-import { markAsRead } from '../../services/notificationService';
+import { refresh } from '../api';
+import { markAsRead } from '../services/notificationService';
 
 const aboutCampaign =
   (icon, screen, tab) =>

@@ -2,25 +2,23 @@ import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatTzs } from '#core/money.js';
-import {
-  Button,
-  Card,
-  ConfirmSheet,
-  Fact,
-  Money,
-  Notice,
-  Row,
-  StatusChip,
-  Text,
-} from '../../components';
-import useOnline from '../../hooks/useOnline';
+import useOnline from '../../../hooks/useOnline';
 import {
   cancelWithdrawal,
   isOpenWithdrawal,
-} from '../../services/withdrawalService';
-import { colors, spacing } from '../../theme';
-import { formatDateTime } from '../../utils/dates';
-import Destination from './Destination';
+} from '../../../services/withdrawalService';
+import { colors, spacing } from '../../../theme';
+import { formatDateTime } from '../../../utils/dates';
+import Button from '../../common/Button';
+import Card from '../../common/Card';
+import Fact from '../../common/Fact';
+import Money from '../../common/Money';
+import { Notice } from '../../common/Notice';
+import Row from '../../common/Row';
+import StatusChip from '../../common/StatusChip';
+import Text from '../../common/Text';
+import ConfirmSheet from '../../forms/ConfirmSheet';
+import Destination from '../wallets/Destination';
 import WithdrawalTrack from './WithdrawalTrack';
 
 // Any other reason is the aggregator's own jargon.
@@ -55,7 +53,7 @@ const WhyUnpaid = ({ withdrawal }) => {
   return <Notice tone="danger">{`${cause}\n${returned}`}</Notice>;
 };
 
-const WithdrawalCard = ({ withdrawal }) => {
+const WithdrawalSlip = ({ withdrawal }) => {
   const { t } = useTranslation();
   const isOnline = useOnline();
   const [isCancelling, setCancelling] = useState(false);
@@ -130,4 +128,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default memo(WithdrawalCard);
+export default memo(WithdrawalSlip);

@@ -2,20 +2,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { name, network, phone } from '#core/fields.js';
 import { NETWORKS, suggestNetwork } from '#core/networks.js';
-import {
-  Button,
-  ErrorNotice,
-  NetworkField,
-  Notice,
-  PhoneField,
-  Sheet,
-  TextField,
-} from '../../components';
-import useForm from '../../hooks/useForm';
-import { addWallet, lookUpWallet } from '../../services/walletService';
-import { useUser } from '../../store/session';
+import useForm from '../../../hooks/useForm';
+import { addWallet, lookUpWallet } from '../../../services/walletService';
+import { useUser } from '../../../store/session';
+import walletLine from '../../../utils/walletLine';
+import Button from '../../common/Button';
+import { ErrorNotice, Notice } from '../../common/Notice';
+import Sheet from '../../common/Sheet';
+import NetworkField from '../../forms/NetworkField';
+import PhoneField from '../../forms/PhoneField';
+import TextField from '../../forms/TextField';
 import FoundName from './FoundName';
-import walletLine from './walletLine';
 
 const withNetwork = typed => {
   const { value } = phone(typed);

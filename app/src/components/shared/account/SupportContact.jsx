@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { Text } from '../../components';
-import { supportQuery } from '../../services/accountService';
+import { supportQuery } from '../../../services/accountService';
+import Text from '../../common/Text';
 
 const SupportContact = () => {
   const { t } = useTranslation();

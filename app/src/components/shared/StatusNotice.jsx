@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../components';
 import { stateOf } from '../../services/campaignService';
+import { Notice } from '../common/Notice';
 
 export const STATE_LOOKS = {
   draft: { tone: 'neutral', icon: 'pencil-outline' },

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Notice, StatusChip } from '../../components';
-import { STATE_LOOKS } from '../campaign/StatusNotice';
+import { Notice } from '../common/Notice';
+import StatusChip from '../common/StatusChip';
+import { STATE_LOOKS } from './StatusNotice';
 
 const LOOKS = {
   ...STATE_LOOKS,

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { RegionField, TextField } from '../../components';
+import RegionField from '../../forms/RegionField';
+import TextField from '../../forms/TextField';
 
 const NameAndRegion = ({ form }) => {
   const { t } = useTranslation();

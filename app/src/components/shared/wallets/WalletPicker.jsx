@@ -1,11 +1,12 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Loaded, RadioCards } from '../../components';
-import { useWallets } from '../../services/walletService';
-import { spacing } from '../../theme';
+import { useWallets } from '../../../services/walletService';
+import { spacing } from '../../../theme';
+import walletLine from '../../../utils/walletLine';
+import { Loaded } from '../../common/States';
+import RadioCards from '../../forms/RadioCards';
 import AddWalletButton from './AddWalletButton';
-import walletLine from './walletLine';
 
 /** A field whose value is a wallet's id. `verifiedOnly` rules out those that staff have yet to check. */
 const WalletPicker = ({
