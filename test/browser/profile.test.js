@@ -92,7 +92,7 @@ test('a wallet with no lookup goes to staff, and shows what they decided', async
     await tap(page, 'Check the name');
     await fieldNamed(page, 'Name on the wallet').fill(name);
     await tap(page, 'Send for a staff check');
-    await see(page, 'Awaiting staff check');
+    await see(page, 'Pending review');
 
     const [wallet] = await walletsOf(person);
     assert.equal(wallet.accountName, name);
