@@ -104,3 +104,11 @@ test('stopping leaves no timer behind', () => {
   stop();
   expect(jest.getTimerCount()).toBe(0);
 });
+
+test('a socket that connects after it was given up is closed again', () => {
+  waitForRetry();
+  const socket = TestSocket.latest;
+  stop();
+  socket.onopen({ target: socket });
+  expect(socket.close).toHaveBeenCalledTimes(2);
+});

@@ -43,6 +43,8 @@ export const keepConnected = ({ url, onFrame, onLiveChange, poll }) => {
     if (!socket) return;
     socket.onmessage = null;
     socket.onclose = null;
+    // Android cannot close a socket that is still connecting, and would keep it open for good.
+    socket.onopen = ({ target }) => target.close();
     socket.close();
     socket = null;
     onLiveChange(false);
