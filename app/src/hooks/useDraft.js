@@ -1,4 +1,6 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
+import { showToast } from '../components/common/toasts';
+import i18n from '../i18n';
 import { userStorage } from '../store/userStorage';
 
 /** State that is saved on the phone at each change, for the signed-in user alone. */
@@ -31,7 +33,9 @@ const useDraft = (name, initial) => {
         typeof change === 'function' ? change(latest.current) : change;
       latest.current = saved;
       setDraft({ key, saved });
-      return userStorage.set(key, saved);
+      const saving = userStorage.set(key, saved);
+      saving.catch(() => showToast(i18n.t('common.errors.draft'), 'danger'));
+      return saving;
     },
     [key],
   );

@@ -18,6 +18,9 @@ export const onSignOut = task => {
   signOutTasks.add(task);
 };
 
+const wipePhone = () =>
+  Promise.allSettled(Array.from(signOutTasks, async task => task()));
+
 const restoreUser = async () => {
   const tokens = await loadTokens();
   if (!tokens) return null;
@@ -35,14 +38,24 @@ const restoreUser = async () => {
 
 /** Reads only the phone, so the app opens signed in without a signal. */
 export const restoreSession = async () => {
+  // Reopened after Back, Android mounts the app again over JavaScript that never stopped.
+  if (useSession.getState().user) return;
+
   const [user] = await Promise.allSettled([restoreUser(), restoreLanguage()]);
   useSession.setState({ isRestored: true, user: user.value ?? null });
 };
 
 export const startSession = async ({ accessToken, refreshToken, user }) => {
-  // A sign-out that was cut short may have left someone else's things behind.
-  await wipeUserStorage();
+  // A keystore that fails to open ends a session without a sign-out, so drafts and files may be
+  // left. They are kept for the person whose they are, and for nobody else.
   openUserStorage(user.id);
+  if (!(await userStorage.get('profile'))) {
+    await wipePhone();
+    openUserStorage(user.id);
+  }
+  // A reply to the last person can arrive after they signed out.
+  queryClient.clear();
+
   await userStorage.set('profile', user);
   await saveTokens({ userId: user.id, accessToken, refreshToken });
   stopKeepingCache = await keepCacheOnPhone();
@@ -59,7 +72,7 @@ export const setUser = async user => {
 
 export const endSession = async () => {
   stopKeepingCache?.();
-  await Promise.allSettled(Array.from(signOutTasks, async task => task()));
+  await wipePhone();
   useSession.setState({ user: null });
   queryClient.clear();
 };
