@@ -1,5 +1,7 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   Pressable,
@@ -25,6 +27,10 @@ const Sheet = ({
 }) => {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  // A sheet makes room only for a keyboard that opens after it does.
+  useEffect(() => {
+    if (visible) Keyboard.dismiss();
+  }, [visible]);
   return (
     <Modal
       transparent

@@ -44,7 +44,6 @@ const CodeField = ({ label, value = '', onChange, error, hint, ...props }) => {
           ))}
         </View>
         <TextInput
-          caretHidden
           aria-label={label}
           aria-invalid={Boolean(error)}
           inputMode="numeric"
@@ -64,7 +63,8 @@ const CodeField = ({ label, value = '', onChange, error, hint, ...props }) => {
 const styles = StyleSheet.create({
   boxes: { flexDirection: 'row', gap: spacing.sm },
   box: { flex: 1, justifyContent: 'center', paddingHorizontal: 0 },
-  // iOS sends no touches to a view that is wholly transparent.
+  // iOS sends no touches to a view that is wholly transparent, and Android offers no Paste
+  // once the caret is switched off.
   input: { opacity: 0.02, color: 'transparent' },
 });
 

@@ -33,14 +33,15 @@ const Field = ({ label, optional, error, hint, counter, style, children }) => {
       {children}
       {error || hint || counter ? (
         <View style={styles.below}>
-          <Text
-            role={error ? 'alert' : undefined}
-            aria-live="polite"
-            variant="small"
-            color={error ? 'danger' : 'muted'}
-          >
-            {error || hint}
-          </Text>
+          <View aria-live="polite" style={styles.message}>
+            <Text
+              role={error ? 'alert' : undefined}
+              variant="small"
+              color={error ? 'danger' : 'muted'}
+            >
+              {error || hint}
+            </Text>
+          </View>
           {counter ? (
             <Text variant="small" color="muted" style={styles.aside}>
               {counter}
@@ -59,6 +60,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.md,
   },
+  message: { flexShrink: 1 },
   aside: { flexShrink: 0 },
 });
 

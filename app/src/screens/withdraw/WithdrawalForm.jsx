@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { v4 as newKey } from 'uuid';
 import { formatNumber } from '#core/money.js';
 import { NETWORKS } from '#core/networks.js';
@@ -36,7 +36,6 @@ const WithdrawalForm = ({ campaign, wallets, availableTzs, onRequested }) => {
     form.set({ amountTzs: formatNumber(amountTzs) });
   };
   const review = () => {
-    Keyboard.dismiss();
     if (form.validate()) setConfirming({ quote, wallet });
   };
 
