@@ -11,6 +11,9 @@ function prepareConnection(connection, done) {
   connection.pragma('journal_mode = WAL');
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');
+  connection.pragma('temp_store = MEMORY');
+  // A rush rewrites the same index pages over and over, so fewer checkpoints copy far less.
+  connection.pragma('wal_autocheckpoint = 8000');
   // A deleted account's details must not linger in the file's free space.
   connection.pragma('secure_delete = ON');
   done();

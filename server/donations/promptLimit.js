@@ -8,25 +8,41 @@ const tooManyPrompts = refusal(429, 'rate_limited', ({ retryAfterS }) => ({
   sw: `Maombi mengi ya malipo hayajalipwa. Jaribu tena baada ya dakika ${Math.ceil(retryAfterS / 60)}.`,
 }));
 
+async function countUnpaid(trx, settings, requests) {
+  const { first, last } = await trx.first({
+    first: trx('donations')
+      .where('createdAt', '>', secondsFromNow(-WINDOW_S))
+      .orderBy(['createdAt', 'serial'])
+      .limit(1)
+      .select('serial'),
+    last: trx('donations').max('serial'),
+  });
+  // Nobody can reach the limit while everyone together is under it.
+  if (
+    first === null ||
+    last - first + requests.length < settings.PROMPTS_PER_10_MIN
+  )
+    return [];
+
+  const unpaidBy = column =>
+    trx('donations')
+      .whereIn(column, [...new Set(requests.map(request => request[column]))])
+      .where('serial', '>=', first)
+      .whereNull('settledAt')
+      .groupBy(column)
+      .select({ holder: column })
+      .count({ count: '*' })
+      .min({ oldestAt: 'createdAt' });
+  return trx.unionAll([unpaidBy('donorId'), unpaidBy('payerPhone')]);
+}
+
 /**
  * Keeps anyone from pestering a phone with payment prompts. Reads the recent unpaid prompts of
  * these requests' users and payers, and returns `take(request)`, which counts one more or gives
  * the refusal.
  */
 export async function readPromptAllowance(trx, settings, requests) {
-  const unpaidBy = column =>
-    trx('donations')
-      .whereIn(column, [...new Set(requests.map(request => request[column]))])
-      .where('createdAt', '>', secondsFromNow(-WINDOW_S))
-      .whereNull('settledAt')
-      .groupBy(column)
-      .select({ holder: column })
-      .count({ count: '*' })
-      .min({ oldestAt: 'createdAt' });
-  const rows = await trx.unionAll([
-    unpaidBy('donorId'),
-    unpaidBy('payerPhone'),
-  ]);
+  const rows = await countUnpaid(trx, settings, requests);
   const unpaid = new Map(rows.map(row => [row.holder, row]));
 
   return ({ donorId, payerPhone }) => {

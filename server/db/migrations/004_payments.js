@@ -60,14 +60,8 @@ export async function up(knex) {
     column.whole('raisedBeforeTzs');
     column.whole('reversalSeq');
     table.index(['donorId', 'serial']);
-    table.index(['payerPhone', 'createdAt']);
-    partialIndex(
-      knex,
-      table,
-      'donations_unpaid',
-      ['donorId', 'createdAt'],
-      '"settledAt" is null',
-    );
+    table.index(['payerPhone', 'serial']);
+    table.index('createdAt');
     partialIndex(
       knex,
       table,
