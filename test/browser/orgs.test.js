@@ -100,7 +100,7 @@ test('an approved NGO shows its totals, and Support opens its general campaign',
 
   const page = await openProfile(t, org);
   await see(page, 'Verified NGO');
-  await seeFact(page, 'TSh 35,000', 'Raised');
+  await seeFact(page, 'TSh 35,000', 'Collected');
   await seeFact(page, '1', 'Campaigns');
   await seeFact(page, '1', 'Donors');
   await setOffline(page, true);

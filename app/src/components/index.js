@@ -1,6 +1,7 @@
 export { default as Avatar } from './common/Avatar';
 export { default as Banner } from './common/Banner';
 export { default as Button } from './common/Button';
+export { default as ButtonRow } from './common/ButtonRow';
 export { default as Card } from './common/Card';
 export { default as CountBadge } from './common/CountBadge';
 export { default as Fact } from './common/Fact';

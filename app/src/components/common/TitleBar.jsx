@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.xs,
     paddingRight: spacing.sm,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.xs },
   leadingTitle: { paddingLeft: spacing.md },
 });
 

@@ -15,6 +15,7 @@ const OpenConfirmSheet = ({
   confirmLabel,
   cancelLabel,
   danger,
+  variant = danger ? 'danger' : 'primary',
   reasonLabel,
   reasonOptional,
   onConfirm,
@@ -43,7 +44,7 @@ const OpenConfirmSheet = ({
           <ErrorNotice error={form.error} />
           <Button
             label={confirmLabel ?? t('common.confirm')}
-            variant={danger ? 'danger' : 'primary'}
+            variant={variant}
             loading={form.isSubmitting}
             onPress={confirm}
           />

@@ -15,7 +15,7 @@ const OrgBadge = ({ org }) => {
           <Icon name="check-decagram" size={15} color="link" />
         </View>
       ) : (
-        <Icon name="domain" size={15} />
+        <Icon name="office-building-outline" size={15} />
       )}
       <Text
         variant="caption"

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Button, OfflineNotice, Row } from '../../components';
+import { Button, ButtonRow, OfflineNotice } from '../../components';
 import useOnline from '../../hooks/useOnline';
 
 const DashboardActions = ({ campaignId }) => {
@@ -11,25 +10,21 @@ const DashboardActions = ({ campaignId }) => {
   return (
     <>
       <OfflineNotice>{t('withdraw.offline')}</OfflineNotice>
-      <Row wrap>
+      <ButtonRow>
         <Button
           variant="secondary"
           label={t('dashboard.postUpdate')}
           onPress={() => navigation.navigate('PostUpdate', { campaignId })}
-          style={styles.action}
         />
         <Button
           variant="money"
           label={t('withdraw.title')}
           disabled={!isOnline}
           onPress={() => navigation.navigate('Withdraw', { campaignId })}
-          style={styles.action}
         />
-      </Row>
+      </ButtonRow>
     </>
   );
 };
-
-const styles = StyleSheet.create({ action: { flexGrow: 1, minWidth: '45%' } });
 
 export default DashboardActions;

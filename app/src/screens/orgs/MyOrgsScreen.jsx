@@ -27,7 +27,7 @@ const MyOrgsScreen = ({ navigation }) => {
         query={orgs}
         renderItem={renderOrg}
         empty={{
-          icon: 'domain',
+          icon: 'office-building-outline',
           title: t('orgs.mine.emptyTitle'),
           message: t('orgs.mine.emptyMessage'),
         }}

@@ -52,7 +52,7 @@ const OrgsScreen = ({ navigation }) => {
         empty={
           q || filter.category
             ? emptyState('noMatches', 'magnify', () => setFilter(NO_FILTER))
-            : emptyState('empty', 'domain', () =>
+            : emptyState('empty', 'office-building-outline', () =>
                 navigation.navigate('OrgForm'),
               )
         }

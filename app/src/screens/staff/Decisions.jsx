@@ -1,20 +1,28 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ConfirmSheet, showToast } from '../../components';
+import {
+  Button,
+  ButtonRow,
+  ConfirmSheet,
+  Destination,
+  showToast,
+} from '../../components';
 import useOnline from '../../hooks/useOnline';
 import { decide } from '../../services/staffService';
 
 const APPROVE = { decision: 'approve', reasonOptional: true };
-const REJECT = { decision: 'reject', danger: true };
+const PAY = { ...APPROVE, variant: 'money' };
+const REJECT = { decision: 'reject', variant: 'danger' };
 
 function choicesFor(type, item) {
   if (type === 'report')
-    return [{ decision: 'approve', danger: true }, { decision: 'reject' }];
+    return [{ decision: 'reject' }, { decision: 'approve', variant: 'danger' }];
   if (type === 'hidden' || type === 'exception')
     return [{ decision: 'approve' }];
   const isStopped =
     item.status === 'approved' || item.warnings?.includes('payouts_stopped');
-  return isStopped ? [REJECT] : [APPROVE, REJECT];
+  if (isStopped) return [REJECT];
+  return [REJECT, type === 'withdrawal' ? PAY : APPROVE];
 }
 
 const Decisions = ({ type, item, onDecided }) => {
@@ -32,19 +40,23 @@ const Decisions = ({ type, item, onDecided }) => {
 
   return (
     <>
-      {choicesFor(type, item).map(choice => (
-        <Button
-          key={choice.decision}
-          label={wordOf(choice, 'action')}
-          variant={choice.decision === 'approve' ? 'primary' : 'secondary'}
-          disabled={!isOnline}
-          onPress={() => setChosen(choice)}
-        />
-      ))}
+      <ButtonRow>
+        {choicesFor(type, item).map(choice => (
+          <Button
+            key={choice.decision}
+            label={wordOf(choice, 'action')}
+            variant={
+              choice.decision === 'approve' ? choice.variant : 'secondary'
+            }
+            disabled={!isOnline}
+            onPress={() => setChosen(choice)}
+          />
+        ))}
+      </ButtonRow>
       {chosen && (
         <ConfirmSheet
           visible
-          danger={chosen.danger}
+          variant={chosen.variant}
           title={wordOf(chosen, 'action')}
           message={wordOf(chosen, 'effect')}
           reasonLabel={t(
@@ -53,7 +65,9 @@ const Decisions = ({ type, item, onDecided }) => {
           reasonOptional={chosen.reasonOptional}
           onConfirm={confirm}
           onClose={() => setChosen(null)}
-        />
+        >
+          {chosen === PAY && <Destination wallet={item.wallet} />}
+        </ConfirmSheet>
       )}
     </>
   );

@@ -19,6 +19,12 @@ import { colors, spacing } from '../../theme';
 import { formatDateTime } from '../../utils/dates';
 import walletLine from '../../utils/walletLine';
 
+// Steps of a payment's history that its status chips have no fitting word for.
+const STEP_NAMES = {
+  initiated: 'donate.facts.started',
+  reversed: 'common.status.donation.reversed',
+};
+
 const PaymentCard = ({ payment }) => {
   const { t } = useTranslation();
   const {
@@ -45,7 +51,7 @@ const PaymentCard = ({ payment }) => {
 
   return (
     <Card>
-      <View>
+      <View style={styles.top}>
         <Row spread wrap>
           <Money amountTzs={payment.amountTzs} variant="heading" color="text" />
           <StatusChip kind={type} status={payment.status} />
@@ -75,9 +81,7 @@ const PaymentCard = ({ payment }) => {
         {payment.history.map(({ status, at }) => (
           <Fact
             key={status}
-            label={t(
-              `common.status.${status === 'reversed' ? 'donation' : type}.${status}`,
-            )}
+            label={t(STEP_NAMES[status] ?? `common.status.${type}.${status}`)}
             value={formatDateTime(at)}
           />
         ))}
@@ -95,8 +99,9 @@ const PaymentCard = ({ payment }) => {
 };
 
 const styles = StyleSheet.create({
+  top: { gap: spacing.xs },
   group: {
-    gap: spacing.xs,
+    gap: spacing.sm,
     paddingTop: spacing.md,
     borderTopWidth: StyleSheet.hairlineWidth,
     borderTopColor: colors.border,

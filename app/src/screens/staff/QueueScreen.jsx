@@ -8,6 +8,7 @@ import {
   Icon,
   IconBadge,
   PagedList,
+  Row,
   Screen,
   StatusChip,
   Text,
@@ -34,16 +35,18 @@ const WaitingItem = memo(({ type, item }) => {
         <Text variant="small" color="muted" numberOfLines={2}>
           {subtitle}
         </Text>
-        <Text variant="caption" color="muted">
-          {formatAgo(item.updatedAt ?? item.createdAt)}
-        </Text>
-        {item.warnings?.length > 0 && (
-          <StatusChip
-            tone="warning"
-            icon="alert-outline"
-            label={t('staff.takeCare')}
-          />
-        )}
+        <Row spread wrap>
+          <Text variant="caption" color="muted">
+            {formatAgo(item.updatedAt ?? item.createdAt)}
+          </Text>
+          {item.warnings?.length > 0 && (
+            <StatusChip
+              tone="warning"
+              icon="alert-outline"
+              label={t('staff.takeCare')}
+            />
+          )}
+        </Row>
       </View>
       <Icon name="chevron-right" />
     </Card>

@@ -59,6 +59,7 @@ const SettlementScreen = ({ navigation }) => {
       {campaign && (
         <ConfirmSheet
           visible
+          variant="money"
           title={t('staff.settlement.title')}
           message={t('staff.settlement.effect')}
           onConfirm={settle}

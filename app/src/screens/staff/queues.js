@@ -47,7 +47,7 @@ const QUEUES = {
     ownerOf: ({ ownerId }) => ownerId,
   },
   org: {
-    icon: 'domain',
+    icon: 'office-building-outline',
     Case: OrgCase,
     summarise: ({ name, registrationNo }) => [name, registrationNo],
     ownerOf: ({ ownerId }) => ownerId,

@@ -38,6 +38,7 @@ const RequestSheet = ({
   return (
     <ConfirmSheet
       visible
+      variant="money"
       title={t('withdraw.confirm.title')}
       confirmLabel={t('withdraw.confirm.action')}
       cancelLabel={t('withdraw.confirm.change')}
