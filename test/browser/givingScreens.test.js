@@ -162,5 +162,12 @@ for (const language of ['sw', 'en']) {
     await tap(page, common.back);
     await tap(page, new RegExp(common.tabs.Activity), 'tab');
     await check(page, 'activity', common.status.donation.failed);
+
+    await bayana
+      .db('donations')
+      .where({ donorId: donor.id })
+      .update({ expiresAt: new Date().toISOString() });
+    await tap(page, new RegExp(common.status.donation.expired));
+    await check(page, 'donate-expired', donate.notPaid.expired);
   });
 }

@@ -86,8 +86,15 @@ for (const language of ['sw', 'en']) {
       await tap(page, new RegExp(row));
       await see(page, evidence);
       await checkScreen(page, `staff-${type}`);
+      if (['withdrawal', 'report'].includes(type)) {
+        await tap(page, words.queues[type][decision].action);
+        await see(page, common.confirm);
+        await checkScreen(page, `staff-${type}-confirm`);
+        await tap(page, common.cancel);
+      }
       await decide(type, decision, reason);
       await see(page, words.empty.title);
+      if (type === 'hidden') await checkScreen(page, 'staff-queue-empty');
       await back();
     }
 
@@ -159,6 +166,7 @@ for (const language of ['sw', 'en']) {
     const { page, back } = await openAsStaff(t, language);
     await tap(page, new RegExp(words.payments.title));
     await see(page, words.payments.start.title);
+    await checkScreen(page, 'staff-payments-start');
     await page
       .getByLabel(words.payments.search, { exact: true })
       .fill(donor.phone.replace('+255', '0'));
