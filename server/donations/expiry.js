@@ -1,3 +1,4 @@
+import { donationStates } from '#core/states.js';
 import { now } from '../clock.js';
 import { skippingLocked, write } from '../db/index.js';
 
@@ -14,9 +15,12 @@ export const expireDonations = {
       const serials = await skippingLocked(overdue(trx).limit(BATCH)).pluck(
         'serial',
       );
-      await trx('donations')
-        .whereIn('serial', serials)
-        .update({ status: 'expired', expiredAt: now(), expiresAt: null });
+      const taken = () => trx('donations').whereIn('serial', serials);
+      // An expired donation can still be credited, so one that has been must never become that.
+      await taken()
+        .whereIn('status', donationStates.sourcesOf('expired'))
+        .update({ status: 'expired', expiredAt: now() });
+      await taken().update({ expiresAt: null });
       return serials.length === BATCH;
     });
   },

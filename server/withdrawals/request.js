@@ -6,6 +6,7 @@ import { logAction } from '../actions/index.js';
 import { findOwnCampaign } from '../campaigns/index.js';
 import { now } from '../clock.js';
 import { newId, write } from '../db/index.js';
+import { holdAccount } from '../holdAccount.js';
 import { errors, findRepeat, refusal } from '../http/index.js';
 import { withBook } from '../ledger/index.js';
 import {
@@ -83,15 +84,16 @@ export async function requestWithdrawal(
   const campaign = await findOwnCampaign(db, campaignId, user);
 
   const unlessRefusedOrRepeated = proceed =>
-    write(db, trx =>
-      withBook(trx, [campaignId], async book => {
+    write(db, async trx => {
+      await holdAccount(trx, user);
+      return withBook(trx, [campaignId], async book => {
         const earlier = await findRepeat(trx('withdrawals'), idempotency);
         if (earlier) return { id: earlier.id, isNew: false };
         const wallet = await findOwnersWallet(trx, campaign, request.walletId);
         await requireWithdrawable(trx, book.campaign(campaignId), request);
         return proceed({ trx, book, wallet });
-      }),
-    );
+      });
+    });
 
   // The quote is a call out, so it stands between two transactions, and each checks everything.
   const { wallet, ...repeat } = await unlessRefusedOrRepeated(found => ({
