@@ -22,7 +22,9 @@ function textsAbout(trx, userId) {
   const inCampaigns = among('campaignId', campaignIds);
   const refusedByStaff = query =>
     inCampaigns(query)
-      .where({ status: 'rejected' })
+      .where(either =>
+        either.where({ status: 'rejected' }).orWhereNotNull('stoppedAt'),
+      )
       .whereNot({ reason: 'cancelled' });
 
   return [

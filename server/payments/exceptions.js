@@ -2,9 +2,20 @@ import { now } from '../clock.js';
 import { locked, newId } from '../db/index.js';
 import { errors, invalid, readPage } from '../http/index.js';
 import { sha256 } from '../sha256.js';
-import { KINDS } from './kinds.js';
+import { hasMoved, KINDS } from './kinds.js';
 
 const ROWS_PER_INSERT = 200;
+
+/** Money that has since moved, or another amount, is a new trouble: staff may have closed the old. */
+const fingerprintOf = (kind, payment) =>
+  sha256(
+    JSON.stringify([
+      kind,
+      payment.reference,
+      payment.providerRef,
+      hasMoved(payment) && payment.amountTzs,
+    ]),
+  );
 
 /** An exception of some kind, about a payment and our record of it, if we have one. */
 export const exceptionAbout = (kind, payment, record, moreDetails) => ({
@@ -12,6 +23,7 @@ export const exceptionAbout = (kind, payment, record, moreDetails) => ({
   reference: payment.reference,
   providerRef: payment.providerRef ?? null,
   campaignId: record?.campaignId ?? null,
+  fingerprint: fingerprintOf(kind, payment),
   details: JSON.stringify({
     paymentKind: payment.kind,
     reportedStatus: payment.status ?? null,
@@ -27,13 +39,6 @@ export async function openExceptions(trx, exceptions) {
     ...exception,
     id: newId(),
     createdAt: now(),
-    fingerprint: sha256(
-      JSON.stringify([
-        exception.kind,
-        exception.reference,
-        exception.providerRef,
-      ]),
-    ),
   }));
   while (rows.length > 0) {
     await trx('exceptions')

@@ -1,4 +1,4 @@
-import { withdrawalStates } from '#core/states.js';
+import { WITHDRAWAL_OPEN, withdrawalStates } from '#core/states.js';
 import { presentTotals } from '../campaigns/index.js';
 import { secondsFromNow } from '../clock.js';
 import { write } from '../db/index.js';
@@ -11,6 +11,7 @@ import {
   withdrawalsWithWallet,
   withWithdrawal,
 } from './queries.js';
+import { failPayout } from './settle.js';
 import { refuseCampaign, refusePayout } from './stops.js';
 
 const WEEK_S = 7 * 24 * 3600;
@@ -48,12 +49,16 @@ export async function cancelWithdrawal(db, id, user) {
 // One that was approved and then stopped comes back to staff, who alone can release its money.
 const isWaiting = query =>
   query
-    .whereIn('withdrawals.status', ['requested', 'approved'])
+    .whereIn('withdrawals.status', WITHDRAWAL_OPEN)
     .where(either =>
       either
         .where('withdrawals.status', 'requested')
         .orWhereNotNull('withdrawals.stoppedAt'),
     );
+
+/** Only a payout that the aggregator put off or never got is sent again, and so can be stopped. */
+const isUntaken = ({ status, stoppedAt }) =>
+  status === 'processing' && stoppedAt !== null;
 
 function presentForReview(row, campaign, owner) {
   const warnings = {
@@ -111,6 +116,11 @@ export const withdrawalReview = {
       const status = decision === 'approve' ? 'approved' : 'rejected';
       if (book.campaign(withdrawal.campaignId).ownerId === staff.id)
         throw errors.ownDecision();
+      if (decision === 'reject' && isUntaken(withdrawal)) {
+        // Failed, not rejected: it was sent once, so word that it was paid must still be booked.
+        await failPayout(trx, book, withdrawal, reason);
+        return readWithdrawal(trx, id);
+      }
       if (!withdrawalStates.allows(withdrawal.status, status))
         throw errors.wrongState();
 

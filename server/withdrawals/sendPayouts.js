@@ -4,7 +4,7 @@ import { workOnEach } from '../jobs/index.js';
 import { callLeaseS, sendPayment } from '../networks/index.js';
 import { netTzsOf } from './present.js';
 import { withWithdrawal } from './queries.js';
-import { payouts } from './settle.js';
+import { failPayout } from './settle.js';
 import { refusePayout } from './stops.js';
 
 const BATCH = 20;
@@ -59,9 +59,7 @@ const recordReply = (
   write(db, trx =>
     withWithdrawal(trx, id, async (withdrawal, book) => {
       if (outcome === 'refused') {
-        const settling = payouts.startSettling(book);
-        settling.failed(withdrawal, { reason });
-        await settling.save(trx, [withdrawal]);
+        await failPayout(trx, book, withdrawal, reason);
         return;
       }
       const nextStep =

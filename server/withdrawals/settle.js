@@ -80,6 +80,13 @@ function startSettling(book) {
   };
 }
 
+/** Returns the money of a payout that the aggregator did not take. */
+export async function failPayout(trx, book, withdrawal, reason) {
+  const settling = startSettling(book);
+  settling.failed(withdrawal, { reason });
+  await settling.save(trx, [withdrawal]);
+}
+
 /** @type {import('../payments/kinds.js').PaymentKind} */
 export const payouts = {
   table: 'withdrawals',

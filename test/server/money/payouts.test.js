@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { secondsFromNow } from '../../../server/clock.js';
 import { eventually, ok, refused } from '../../support/index.js';
+import { idsAt } from '../../support/moderation.js';
 import { startWorld } from './world.js';
 
 const world = await startWorld({
@@ -79,7 +80,8 @@ for (const [how, options] of [['error'], ['cooldown', { retryAfterS: 1 }]]) {
   });
 }
 
-test('what stops payouts is checked again before a resend', async () => {
+/** A payout that the aggregator put off, and that a reversed donation then stopped. */
+async function stoppedWithdrawal() {
   const { campaign, withdrawal } = await approvedWithdrawal('cooldown', {
     retryAfterS: 1,
     times: Infinity,
@@ -92,6 +94,11 @@ test('what stops payouts is checked again before a resend', async () => {
         .stoppedAt,
   );
   aggregator.behave();
+  return { campaign, withdrawal };
+}
+
+test('what stops payouts is checked again before a resend', async () => {
+  const { campaign, withdrawal } = await stoppedWithdrawal();
   assert.deepEqual(await exceptionKindsOf(campaign.donation), [
     'negative_balance',
   ]);
@@ -105,6 +112,31 @@ test('what stops payouts is checked again before a resend', async () => {
 
   await bayana.donate(donor, campaign, { amountTzs: 100_000 });
   await eventually(() => Boolean(aggregator.payment(withdrawal.reference)));
+});
+
+test('staff can release a stopped payout that the aggregator never took, and no other', async () => {
+  const { campaign, withdrawal } = await stoppedWithdrawal();
+  assert.ok(
+    (await idsAt(staff, '/staff/queue?type=withdrawal')).includes(
+      withdrawal.id,
+    ),
+  );
+  const { status, reason } = await bayana.review(
+    'withdrawal',
+    withdrawal.id,
+    'reject',
+    'Overdrawn',
+  );
+  assert.deepEqual([status, reason], ['failed', 'Overdrawn']);
+  await assertTotals(campaign, { pendingTzs: 0, availableTzs: 0 });
+
+  const { id } = await bayana.sendWithdrawal(
+    owner,
+    await fundedCampaign(),
+    10_000,
+  );
+  const review = { type: 'withdrawal', id, decision: 'reject', reason };
+  await refused(staff.post('/staff/reviews', review), 409, 'wrong_state');
 });
 
 test('a payout reported failed that turns out paid is reinstated, even past the balance', async () => {
