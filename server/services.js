@@ -1,6 +1,7 @@
 import {
   aggregatorSettings,
   openAggregator,
+  webhookSettings,
 } from './adapters/aggregator/index.js';
 import { openPush, pushSettings } from './adapters/push/index.js';
 import { openSms, smsSettings } from './adapters/sms/index.js';
@@ -11,6 +12,7 @@ import { databaseSettings, readSettings, serverSettings } from './settings.js';
 const NEEDS = {
   server: { settings: serverSettings },
   aggregator: { settings: aggregatorSettings, open: openAggregator },
+  webhooks: { settings: webhookSettings },
   sms: { settings: smsSettings, open: openSms },
   push: { settings: pushSettings, open: openPush },
 };

@@ -2,6 +2,9 @@ import path from 'node:path';
 import { z } from 'zod';
 import { OperatorError } from './OperatorError.js';
 
+// The longest wait that a timer takes, in milliseconds.
+const MOST = 2 ** 31 - 1;
+
 const must = expectation => ({
   error: issue =>
     issue.input === undefined
@@ -19,12 +22,17 @@ export const setting = {
       ...must('be an http:// or https:// address'),
     }),
   baseUrl: () => setting.url().transform(url => url.replace(/\/+$/, '')),
-  whole: (min, max = 2 ** 31 - 1) =>
+  whole: (min, max = MOST) =>
     z.coerce
       .number(must(`be a whole number from ${min} to ${max}`))
       .int()
       .min(min)
       .max(max),
+  seconds: min =>
+    z.coerce
+      .number(must(`be a number of seconds from ${min} to ${MOST}`))
+      .min(min)
+      .max(MOST),
 };
 
 const LOG_LEVELS = [
@@ -62,10 +70,10 @@ export const serverSettings = () => ({
   TOKEN_SECRET: z.string(must('have at least 32 characters')).min(32),
   TRUST_PROXY: setting.whole(0, 10).default(0),
   SMS_PER_DAY: setting.whole(1).default(20_000),
-  DONATION_TTL_S: setting.whole(1).default(600),
-  RECHECK_AFTER_S: setting.whole(1).default(60),
-  ACCESS_TOKEN_TTL_S: setting.whole(1).default(900),
-  REFRESH_GRACE_S: setting.whole(0).default(60),
+  DONATION_TTL_S: setting.seconds(0.01).default(600),
+  RECHECK_AFTER_S: setting.seconds(0.01).default(60),
+  ACCESS_TOKEN_TTL_S: setting.seconds(0.01).default(900),
+  REFRESH_GRACE_S: setting.seconds(0).default(60),
   OTP_RESEND_S: setting.whole(0).default(60),
   PROMPTS_PER_10_MIN: setting.whole(1).default(5),
   REQUESTS_PER_MIN: setting.whole(1).default(600),

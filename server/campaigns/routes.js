@@ -4,7 +4,14 @@ import * as rules from '#core/fields.js';
 import { LIMITS } from '#core/limits.js';
 import { write } from '../db/index.js';
 import { holdAccount } from '../holdAccount.js';
-import { field, fields, flag, paging, withStatus } from '../http/index.js';
+import {
+  field,
+  fields,
+  flag,
+  orLeftOut,
+  paging,
+  withStatus,
+} from '../http/index.js';
 import { findOwnCampaign, isPastEndDate } from './access.js';
 import { readDetail, replyWithDetail } from './detail.js';
 import { createCampaign, editCampaign, submitCampaign } from './editing.js';
@@ -14,11 +21,12 @@ import { closeCampaign, pauseCampaign, resumeCampaign } from './running.js';
 const campaignBody = z.object({
   // How far ahead the end must be depends on the campaign's status, so the handlers judge that.
   ...fields({ ...rules.campaignFields, endDate: rules.date }),
-  photoKeys: z
-    .array(field(rules.id))
-    .max(LIMITS.campaignPhotos)
-    .overwrite(keys => [...new Set(keys)])
-    .optional(),
+  photoKeys: orLeftOut(
+    z
+      .array(field(rules.id))
+      .max(LIMITS.campaignPhotos)
+      .overwrite(keys => [...new Set(keys)]),
+  ),
 });
 
 /** A route on which the owner does `change(trx, campaign, body)`, and gets the campaign back. */
@@ -56,7 +64,7 @@ export const routes = [
         orgId: rules.optional(rules.id),
         q: rules.search,
       }),
-      featured: flag.optional(),
+      featured: orLeftOut(flag),
     }),
     handle: ({ query }, services) => listActive(services, query),
   },
@@ -98,7 +106,7 @@ export const routes = [
     path: '/campaigns',
     summary: 'Send a new campaign for review, or keep it as a draft',
     access: 'user',
-    body: campaignBody.extend({ draft: z.boolean().optional() }),
+    body: campaignBody.extend({ draft: orLeftOut(z.boolean()) }),
     idempotency: 'optional',
     status: 201,
     async handle({ body, user, idempotency }, services) {

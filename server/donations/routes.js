@@ -6,6 +6,7 @@ import {
   field,
   fields,
   keyRule,
+  orLeftOut,
   paging,
   readPage,
   storedKey,
@@ -40,7 +41,7 @@ export const routes = [
     body: z.object({
       campaignId: field(id),
       ...fields(donationFields),
-      anonymous: z.boolean().default(false),
+      anonymous: orLeftOut(z.boolean(), false),
     }),
     async handle({ user, body, idempotency }, services) {
       const { donation, isNew } = await donate(services, user, {

@@ -17,4 +17,5 @@ export {
   wholeList,
 } from './paging.js';
 export { prepareJson, withStatus } from './replies.js';
-export { field, fields, flag, wholeNumber } from './validation.js';
+export { createHttpServer, finishRequests } from './server.js';
+export { field, fields, flag, orLeftOut, wholeNumber } from './validation.js';

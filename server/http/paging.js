@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { refusal } from './errors.js';
+import { orLeftOut } from './validation.js';
 
 const badCursor = refusal(400, 'malformed', {
   en: 'This cursor did not come from this list.',
@@ -7,11 +8,13 @@ const badCursor = refusal(400, 'malformed', {
 });
 
 export const pageLimit = ({ usual, most }) =>
-  z
-    .string()
-    .regex(/^[1-9]\d*$/)
-    .transform(limit => Math.min(Number(limit), most))
-    .default(usual);
+  orLeftOut(
+    z
+      .string()
+      .regex(/^[1-9]\d*$/)
+      .transform(limit => Math.min(Number(limit), most)),
+    usual,
+  );
 
 /** The query fields of a paged list. */
 export const paging = {

@@ -27,6 +27,13 @@ export const fields = rules =>
     Object.entries(rules).map(([name, rule]) => [name, field(rule)]),
   );
 
+/** Lets a value be left out, and reads as that the null or the empty text that many clients send. */
+export const orLeftOut = (schema, fallback) =>
+  z.preprocess(
+    input => (input === null || input === '' ? undefined : input),
+    fallback === undefined ? schema.optional() : schema.default(fallback),
+  );
+
 /** `true` or `false` in a query. */
 export const flag = z.stringbool();
 

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { findVisibleCampaign, presentTotals } from '../campaigns/index.js';
 import {
   errors,
+  orLeftOut,
   pageLimit,
   paging,
   readPage,
@@ -18,7 +19,7 @@ export const routes = [
     query: z.object({
       ...paging,
       limit: pageLimit({ usual: 20, most: 1000 }),
-      after: wholeNumber.default(0),
+      after: orLeftOut(wholeNumber, 0),
     }),
     async handle({ params, query, user }, { db }) {
       const { campaign } = await findVisibleCampaign(db, params.id, user);

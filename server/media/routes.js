@@ -1,7 +1,7 @@
 import { promisify } from 'node:util';
 import { z } from 'zod';
 import { reason } from '#core/fields.js';
-import { errors, field } from '../http/index.js';
+import { errors, field, orLeftOut } from '../http/index.js';
 import { folderOf } from './files.js';
 import { VERSIONS } from './images.js';
 import { KINDS } from './prepare.js';
@@ -58,7 +58,7 @@ export const routes = [
     path: '/media',
     summary: 'Upload a photo or a receipt',
     access: 'user',
-    query: z.object({ kind: z.enum(Object.keys(KINDS)).default('photo') }),
+    query: z.object({ kind: orLeftOut(z.enum(Object.keys(KINDS)), 'photo') }),
     consumes: { 'multipart/form-data': z.object({ file: z.file() }) },
     status: 201,
     handle: takeUpload,

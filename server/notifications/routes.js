@@ -3,7 +3,7 @@ import { id, oneOf, text } from '#core/fields.js';
 import { now } from '../clock.js';
 import { lockKeys, write } from '../db/index.js';
 import { holdAccount } from '../holdAccount.js';
-import { field, fields, paging, readPage } from '../http/index.js';
+import { field, fields, orLeftOut, paging, readPage } from '../http/index.js';
 import { sha256 } from '../sha256.js';
 import { notificationsQuery, presentNotification } from './present.js';
 
@@ -56,7 +56,7 @@ export const routes = [
     path: '/notifications/read',
     summary: 'Mark some of your notifications as read, or all',
     access: 'user',
-    body: z.object({ ids: z.array(field(id)).max(MOST_IDS).optional() }),
+    body: z.object({ ids: orLeftOut(z.array(field(id)).max(MOST_IDS)) }),
     status: 204,
     handle: ({ body, user }, { db }) =>
       write(db, trx => {

@@ -8,6 +8,7 @@ import { describeProblem } from '#core/problems.js';
 import {
   aggregatorSettings,
   openAggregator,
+  webhookSettings,
 } from '../adapters/aggregator/index.js';
 import { newReference, WEBHOOK_PATH } from '../networks/index.js';
 import { OperatorError } from '../OperatorError.js';
@@ -113,6 +114,7 @@ async function checkAdapter({
 
   const settings = readSettings(process.env, [
     aggregatorSettings,
+    webhookSettings,
     () => movesMoney && { PUBLIC_URL: setting.baseUrl() },
   ]);
   const aggregator = await openAggregator(settings, process.env);

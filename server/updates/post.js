@@ -28,7 +28,7 @@ async function publish(trx, campaign, { user, body, idempotency }) {
   const photoKeys = [...new Set(body.photoKeys)];
   const whose = { user, campaignId };
   await attachMedia(trx, { ...whose, field: 'photoKeys', keys: photoKeys });
-  const receipts = await attachReceiptFiles(trx, body.receipts ?? [], whose);
+  const receipts = await attachReceiptFiles(trx, body.receipts, whose);
 
   const updateId = newId();
   await withBook(trx, [campaignId], async book => {

@@ -13,6 +13,7 @@ import {
   errors,
   field,
   fields,
+  orLeftOut,
   paging,
   readPage,
   withStatus,
@@ -30,11 +31,13 @@ import { readTrace } from './trace.js';
 
 const updateBody = z.object({
   ...fields(updateFields),
-  photoKeys: z.array(field(id)).max(LIMITS.updatePhotos).nullish(),
-  receipts: z
-    .array(z.object(fields({ fileKey: id, ...receiptFields })))
-    .max(LIMITS.updateReceipts)
-    .nullish(),
+  photoKeys: orLeftOut(z.array(field(id)).max(LIMITS.updatePhotos), []),
+  receipts: orLeftOut(
+    z
+      .array(z.object(fields({ fileKey: id, ...receiptFields })))
+      .max(LIMITS.updateReceipts),
+    [],
+  ),
 });
 
 async function readReceipt({ params, user }, { db, settings }) {

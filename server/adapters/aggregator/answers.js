@@ -19,13 +19,17 @@ const amount = z.union([
   z
     .string()
     .trim()
-    .regex(/^-?\d{1,15}(\.\d+)?$/)
-    .transform(Number),
+    .regex(/^-?(\d{1,15}|[1-9]\d{0,2}(,\d{3}){1,4})(\.\d+)?$/)
+    .transform(text => Number(text.replaceAll(',', ''))),
 ]);
 
-const shillings = amount.pipe(z.int().nonnegative());
+const shillings = amount.transform(Math.floor).pipe(z.int().nonnegative());
 
 const orNull = schema => schema.nullish().transform(value => value || null);
+
+// A remark that cannot be read is dropped, so that it never keeps the money out.
+const remark = schema => schema.nullish().catch(null);
+const reason = orNull(words(200)).catch(null);
 
 export const payment = z.object({
   kind: z.enum(['collection', 'payout']),
@@ -33,14 +37,14 @@ export const payment = z.object({
   providerRef: orNull(identifier),
   status: z.enum(['pending', 'succeeded', 'failed', 'reversed']),
   amountTzs: amount,
-  feeTzs: amount.nullish(),
-  at: z.string().nullish(),
-  reason: orNull(words(200)),
+  feeTzs: remark(amount),
+  at: remark(z.string()),
+  reason,
 });
 
 const sent = z.union([
   z.object({ outcome: z.literal('taken'), payment: payment.optional() }),
-  z.object({ outcome: z.literal('refused'), reason: orNull(words(200)) }),
+  z.object({ outcome: z.literal('refused'), reason }),
   z.object({
     outcome: z.literal('later'),
     retryAfterS: z.number().nonnegative().optional(),

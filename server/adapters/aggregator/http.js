@@ -30,7 +30,8 @@ export function createHttpAggregator(settings) {
     headersTimeout: timeout,
     bodyTimeout: timeout,
   });
-  const isSigned = createSignatureCheck(settings.AGGREGATOR_SECRET);
+  const secret = settings.AGGREGATOR_SECRET;
+  const isSigned = secret ? createSignatureCheck(secret) : () => false;
   const headers = {
     authorization: `Bearer ${settings.AGGREGATOR_TOKEN}`,
     'content-type': 'application/json',

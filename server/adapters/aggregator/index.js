@@ -18,11 +18,15 @@ export const aggregatorSettings = env => ({
   ...(isHttp(env) && {
     AGGREGATOR_URL: setting.baseUrl(),
     AGGREGATOR_TOKEN: setting.text(),
-    AGGREGATOR_SECRET: z
-      .string(secretRule)
-      .regex(/^(whsec_)?[A-Za-z0-9+/]{22,}={0,2}$/),
   }),
 });
+
+export const webhookSettings = env =>
+  isHttp(env) && {
+    AGGREGATOR_SECRET: z
+      .string(secretRule)
+      .regex(/^(whsec_|(?!whsec_))[\w+/-]{22,}={0,2}$/),
+  };
 
 export async function openAggregator(settings, env) {
   const adapter = isHttp(settings)

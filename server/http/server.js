@@ -1,0 +1,48 @@
+import { createServer, IncomingMessage } from 'node:http';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { MINUTE_MS } from '#core/dates.js';
+
+// Longer than a proxy's usual 60 seconds, so that it never reuses a connection as we close it.
+const KEEP_ALIVE_MS = 65_000;
+// Enough for the largest receipt at 100 kbit/s.
+const RECEIVE_WITHIN_MS = 25 * MINUTE_MS;
+const FINISH_WITHIN_MS = 25_000;
+
+/**
+ * Node hands every request that offers an upgrade to the live socket's listener. Java's client and
+ * curl offer HTTP/2 that way with an ordinary request, which must reach its route.
+ */
+class Request extends IncomingMessage {
+  set upgrade(isOffered) {
+    this.offersUpgrade = isOffered;
+  }
+
+  get upgrade() {
+    return this.offersUpgrade && !/^h2c$/i.test(this.headers.upgrade);
+  }
+}
+
+export const createHttpServer = app =>
+  createServer(
+    {
+      IncomingMessage: Request,
+      keepAliveTimeout: KEEP_ALIVE_MS,
+      requestTimeout: RECEIVE_WITHIN_MS,
+    },
+    app,
+  );
+
+/** Takes no more connections, and closes the rest once what they asked for is answered. */
+export async function finishRequests(server, inFlight) {
+  let isClosed = false;
+  server.close(() => (isClosed = true));
+  server.prependListener('request', (_req, res) =>
+    res.setHeader('Connection', 'close'),
+  );
+  const deadline = performance.now() + FINISH_WITHIN_MS;
+  while ((!isClosed || inFlight() > 0) && performance.now() < deadline) {
+    server.closeIdleConnections();
+    await sleep(10);
+  }
+  server.closeAllConnections();
+}
