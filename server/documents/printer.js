@@ -4,17 +4,16 @@ import { perServer } from '../perServer.js';
 
 const MOST_WAITING = 200;
 
-const poolOf = perServer(
-  () =>
-    new Piscina({
-      filename: new URL('pdf/worker.js', import.meta.url).href,
-      // Statements take turns, so the second thread is always there for receipts.
-      maxThreads: 2,
-      minThreads: 0,
-      idleTimeout: 60_000,
-      // On a machine with few cores, crediting comes first.
-      niceIncrement: 3,
-    }),
+const poolOf = perServer(({ log }) =>
+  new Piscina({
+    filename: new URL('pdf/worker.js', import.meta.url).href,
+    // Statements take turns, so the second thread is always there for receipts.
+    maxThreads: 2,
+    minThreads: 0,
+    idleTimeout: 60_000,
+    // On a machine with few cores, crediting comes first.
+    niceIncrement: 3,
+  }).on('error', err => log.error({ err }, 'an idle PDF thread failed')),
 );
 
 export const printerBusy = () => errors.busy({ retryAfterS: 5 });

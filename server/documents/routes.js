@@ -1,10 +1,9 @@
-import { pipeline } from 'node:stream/promises';
 import { z } from 'zod';
 import { date, oneOf, optional } from '#core/fields.js';
 import { LANGUAGES } from '#core/limits.js';
 import { findVisibleCampaign } from '../campaigns/index.js';
 import { fields, invalid } from '../http/index.js';
-import { ledgerCsv } from './ledgerCsv.js';
+import { sendLedgerCsv } from './ledgerCsv.js';
 import { printReceipt } from './receipt.js';
 import { printStatement } from './statement.js';
 
@@ -43,7 +42,7 @@ export const routes = [
         user,
       );
       asDownload(res, `${campaign.code}-ledger.csv`);
-      await pipeline(ledgerCsv(services, campaign), res);
+      await sendLedgerCsv(services, campaign, res);
     },
   },
   {

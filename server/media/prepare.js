@@ -1,5 +1,4 @@
-import { createReadStream } from 'node:fs';
-import { mkdir, rename, stat, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, rename, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { fileTypeFromFile } from 'file-type/node';
 import { LIMITS } from '#core/limits.js';
@@ -21,19 +20,10 @@ export const KINDS = {
   },
 };
 
-const PDF_END_WITHIN_BYTES = 1024;
-const SPACE = 0x20;
-
-/** A PDF that was cut short lacks its end mark. Some scanners pad the file after that mark. */
+/** A PDF that was cut short has no end mark after its last object. A whole one may have padding. */
 async function isWholePdf(file) {
-  let previous = Buffer.alloc(0);
-  let ending = [];
-  for await (const chunk of createReadStream(file)) {
-    const length = chunk.findLastIndex(byte => byte > SPACE) + 1;
-    if (length > 0) ending = [previous, chunk.subarray(0, length)];
-    previous = chunk;
-  }
-  return Buffer.concat(ending).includes('%%EOF', -PDF_END_WITHIN_BYTES);
+  const bytes = await readFile(file);
+  return bytes.lastIndexOf('%%EOF') > bytes.lastIndexOf(' 0 obj');
 }
 
 async function placeImage(upload, mime, folder) {

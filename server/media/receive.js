@@ -3,6 +3,8 @@ import multer from 'multer';
 import { invalid } from '../http/index.js';
 import { fileTooLarge, notMultipart } from './refusals.js';
 
+// A phone that lost its signal sends no goodbye, and would keep its place among the uploads.
+const STALLED_AFTER_MS = 120_000;
 const FORM_OVERHEAD_BYTES = 16_384;
 const FORM_LIMITS = { files: 1, fields: 10, fieldSize: 1024, parts: 11 };
 
@@ -23,6 +25,7 @@ export async function receiveFile(req, res, { folder, maxBytes }) {
     throw fileTooLarge({ maxBytes });
   }
 
+  req.setTimeout(STALLED_AFTER_MS, () => req.destroy());
   const receive = multer({
     dest: (_req, _file, choose) => choose(null, folder),
     limits: { ...FORM_LIMITS, fileSize: maxBytes },
@@ -40,6 +43,7 @@ export async function receiveFile(req, res, { folder, maxBytes }) {
   await promisify(receive)(req, res).catch(error => {
     throw refusalFor(error, maxBytes);
   });
+  req.setTimeout(0);
   if (!req.file) throw invalid({ file: { code: 'required' } });
   return req.file.path;
 }

@@ -1,9 +1,9 @@
 import { mkdir, readdir, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { DAY_MS, HOUR_MS } from '#core/dates.js';
-import { now, secondsFromNow, secondsSince } from '../clock.js';
+import { now, secondsFromNow } from '../clock.js';
 import { write } from '../db/index.js';
-import { errors, invalid } from '../http/index.js';
+import { invalid } from '../http/index.js';
 import { folderOf, incomingFolder, removeFolder } from './files.js';
 import { isImage } from './urls.js';
 
@@ -12,23 +12,9 @@ const DAY_S = DAY_MS / 1000;
 const KEPT_S = 7 * DAY_S;
 // A file this close to its clearing cannot be attached, so the two never race.
 const LAST_CHANCE_S = 600;
-const MOST_PER_DAY = 300;
 const CLEARED_AT_ONCE = 100;
 
 export const clearingTime = () => secondsFromNow(KEPT_S);
-
-/** Keeps one account from filling the disk with files that it never uses. */
-export async function requireRoomToUpload(db, user) {
-  const lastAllowed = await db('media')
-    .where({ uploaderId: user.id })
-    .where('clearAt', '>', secondsFromNow(KEPT_S - DAY_S))
-    .orderBy('clearAt', 'desc')
-    .offset(MOST_PER_DAY - 1)
-    .first('createdAt');
-  if (!lastAllowed) return;
-  const waitS = Math.ceil(DAY_S - secondsSince(lastAllowed.createdAt));
-  throw errors.rateLimited({ retryAfterS: Math.max(1, waitS) });
-}
 
 /**
  * Keeps uploaded files for good, and gives their rows in the order of `keys`. Answers 422, naming

@@ -1,6 +1,7 @@
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import PQueue from 'p-queue';
+import { dailyLimit, spendAllowance } from '../allowances/index.js';
 import { now } from '../clock.js';
 import { newId, write } from '../db/index.js';
 import { errors } from '../http/index.js';
@@ -8,7 +9,7 @@ import { perServer } from '../perServer.js';
 import { incomingFolder, keepFolder, removeFolder } from './files.js';
 import { KINDS, prepareUpload } from './prepare.js';
 import { receiveFile } from './receive.js';
-import { clearingTime, requireRoomToUpload } from './unattached.js';
+import { clearingTime } from './unattached.js';
 import { isImage, urlsOf } from './urls.js';
 
 const MOST_ARRIVING = 256;
@@ -16,6 +17,8 @@ const MOST_ARRIVING_PER_USER = 32;
 // Half of Node's four I/O threads, so that files and host names never wait behind images.
 const PREPARED_AT_ONCE = 2;
 const MOST_WAITING = 48;
+// Keeps one account from filling the disk.
+const MOST_PER_DAY = 500;
 
 const uploadsOf = perServer(() => ({
   uploaderByKey: new Map(),
@@ -24,11 +27,22 @@ const uploadsOf = perServer(() => ({
 
 const busy = () => errors.busy({ retryAfterS: 5 });
 
+const tooManyUploads = dailyLimit({
+  en: `You can upload ${MOST_PER_DAY} files a day.`,
+  sw: `Unaweza kupakia mafaili ${MOST_PER_DAY} kwa siku.`,
+});
+
+const uploadsAllowed = user => ({
+  key: `uploads:${user.id}`,
+  perDay: MOST_PER_DAY,
+  refuse: tooManyUploads,
+});
+
 async function store({ req, res, user, query }, services, { key, folder }) {
   const { db, settings } = services;
   const { preparing } = uploadsOf(services);
   const kind = KINDS[query.kind];
-  await requireRoomToUpload(db, user);
+  await write(db, trx => spendAllowance(trx, uploadsAllowed(user)));
   await mkdir(folder, { recursive: true });
   const upload = await receiveFile(req, res, { ...kind, folder });
 

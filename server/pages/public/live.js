@@ -112,12 +112,16 @@ function connect() {
     failures += 1;
     setTimeout(connect, Math.min(failures, 5) * (1 + Math.random()) * 1000);
   };
+  // The server answers any message, so no answer means a dead connection.
+  const testLine = () => {
+    socket.send('?');
+    silence = setTimeout(retry, 15_000);
+  };
   socket.onclose = retry;
   socket.onmessage = ({ data }) => {
     failures = 0;
     clearTimeout(silence);
-    // The server sends heartbeats, so a long silence is a dead connection.
-    silence = setTimeout(retry, 70_000);
+    silence = setTimeout(testLine, 45_000);
     document.body.classList.add('connected');
     show(JSON.parse(data));
   };
