@@ -6,6 +6,7 @@ import { followDeviceState, queryClient } from './src/api/queryClient';
 import { Mark, Toasts } from './src/components';
 import { listenForCampaignLinks } from './src/routes/campaignLinks';
 import RootNavigator from './src/routes/RootNavigator';
+import { finishSignOuts } from './src/services/sessionService';
 import { restoreSession, useSession } from './src/store/session';
 import { colors } from './src/theme';
 
@@ -13,6 +14,7 @@ const App = () => {
   const isRestored = useSession(session => session.isRestored);
   useEffect(followDeviceState, []);
   useEffect(listenForCampaignLinks, []);
+  useEffect(finishSignOuts, []);
   useEffect(() => {
     restoreSession();
   }, []);

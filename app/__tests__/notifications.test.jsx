@@ -8,6 +8,7 @@ import { api, queryClient } from '../src/api';
 import { topicOf } from '../src/push/topics';
 import usePush from '../src/push/usePush';
 import { screens } from '../src/routes/featureRoutes';
+import { useSession } from '../src/store/session';
 
 jest.mock('#push-channel', () => ({
   register: jest.fn(),
@@ -63,10 +64,17 @@ test('nothing is sent when notifications are denied', async () => {
   expect(api.post).not.toHaveBeenCalled();
 });
 
-test('a push opens its screen, and counts as read, only when it was tapped', async () => {
+test('a push opens its screen, and counts as read, only when its own recipient tapped it', async () => {
   const deliver = await startPush(null);
-  const notification = { id: 'news', type: 'org.approved', targetId: 'org' };
+  const notification = {
+    id: 'news',
+    type: 'org.approved',
+    targetId: 'org',
+    userId: 'me',
+  };
+  useSession.setState({ user: { id: 'me' } });
   deliver(notification);
+  deliver({ ...notification, userId: 'the last person' }, { wasTapped: true });
   expect(navigation.navigate).not.toHaveBeenCalled();
 
   deliver(notification, { wasTapped: true });

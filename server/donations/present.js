@@ -1,4 +1,3 @@
-import { secondsSince } from '../clock.js';
 import { keyAsSent } from '../http/index.js';
 import { coverUrl } from '../media/index.js';
 
@@ -27,9 +26,6 @@ export const presentDonation = (settings, row) => ({
   createdAt: row.createdAt,
   settledAt: row.settledAt,
   expiresAt: row.expiresAt,
-  // A phone's own clock may be wrong.
-  expiresInS:
-    row.expiresAt && Math.max(0, Math.round(-secondsSince(row.expiresAt))),
   receipt: row.seq ? receiptOf(settings, row) : null,
   supportContact: settings.SUPPORT_CONTACT ?? null,
   campaign: {

@@ -4,6 +4,7 @@ import i18n from '../i18n';
 import { endSession } from '../store/session';
 import { currentTokens, saveTokens } from '../store/tokens';
 import { ApiError, isRefusal } from './errors';
+import { setServerClock } from './serverClock';
 
 // Longer than the server waits for the aggregator, so that its verdict gets here.
 const TIMEOUT_MS = 30_000;
@@ -30,6 +31,7 @@ const send = async (request, tokens) => {
     });
   // A network that is out of data answers in the server's place, with a page of its own.
   if (/html/.test(response.headers['content-type'])) throw new ApiError();
+  setServerClock(response.headers.date);
   return response;
 };
 
@@ -40,12 +42,13 @@ const signOutIfRefused = tokens => async error => {
   throw error;
 };
 
+const tradeIn = refreshToken =>
+  send({ method: 'post', url: '/auth/refresh', data: { refreshToken } });
+
 const renew = async stale => {
-  const { data } = await send({
-    method: 'post',
-    url: '/auth/refresh',
-    data: { refreshToken: stale.refreshToken },
-  }).catch(signOutIfRefused(stale));
+  const { data } = await tradeIn(stale.refreshToken).catch(
+    signOutIfRefused(stale),
+  );
   if (currentTokens() === stale) await saveTokens({ ...stale, ...data });
 };
 
@@ -70,6 +73,16 @@ export const exchange = async request => {
     const renewed = currentTokens();
     if (renewed?.userId !== tokens.userId) throw error;
     return send(request, renewed).catch(signOutIfRefused(renewed));
+  }
+};
+
+/** Signs out a session that is no longer this phone's. One that the server refuses is over already. */
+export const revokeSession = async refreshToken => {
+  try {
+    const { data: tokens } = await tradeIn(refreshToken);
+    await send({ method: 'post', url: '/auth/sign-out' }, tokens);
+  } catch (error) {
+    if (!isUnauthorized(error)) throw error;
   }
 };
 

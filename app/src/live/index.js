@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 import {
   campaignQuery,
   detailsIn,
@@ -12,6 +12,7 @@ import { useLiveSockets, watchCampaign } from './watch';
 export { FEED_LENGTH } from './frames';
 
 const NO_DONATIONS = [];
+const RUSH_ENTRIES = 5;
 
 const feedIn = campaign => campaign.donations;
 
@@ -52,4 +53,12 @@ export const useLiveCampaign = campaignId => {
       [campaignId, isWatchable],
     ),
   );
+};
+
+/** For a screen that shows no feed, whose user should not pay for a crowd's donations as they stream by. */
+export const useLiveUntilRush = campaignId => {
+  const seq = useSlice(campaignId, campaign => campaign.seq);
+  const [firstSeq, setFirstSeq] = useState(seq);
+  if (firstSeq === undefined && seq !== undefined) setFirstSeq(seq);
+  useLiveCampaign(seq - firstSeq >= RUSH_ENTRIES ? undefined : campaignId);
 };

@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import pushChannel from '#push-channel';
 import { refresh } from '../api';
 import { savePushToken } from '../services/notificationService';
+import { useSession } from '../store/session';
 import { openNotification, refreshTopic } from './topics';
 
 /**
@@ -38,6 +39,8 @@ const usePush = () => {
   useEffect(
     () =>
       pushChannel?.onMessage((notification, { wasTapped } = {}) => {
+        // On a shared phone, the tray can still hold what was sent to the last person.
+        if (notification.userId !== useSession.getState().user?.id) return;
         refresh('/notifications');
         if (wasTapped) openNotification(navigation, notification);
         else refreshTopic(notification);

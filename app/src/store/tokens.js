@@ -32,3 +32,17 @@ export const clearTokens = async () => {
   tokens = null;
   await resetGenericPassword({ service });
 };
+
+const UNREVOKED = {
+  service: 'tz.bayana.unrevoked',
+  accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+};
+
+/** Refresh tokens of sessions that ended with no signal, kept only so that they can be revoked. */
+export const loadUnrevoked = async () => {
+  const saved = await getGenericPassword({ service: UNREVOKED.service });
+  return saved ? JSON.parse(saved.password) : [];
+};
+
+export const saveUnrevoked = refreshTokens =>
+  setGenericPassword('unrevoked', JSON.stringify(refreshTokens), UNREVOKED);

@@ -20,10 +20,7 @@ test('a donation is pending until its webhook, and then has a receipt', async ()
   );
   assert.match(donation.reference, /^[A-Z0-9]{1,20}$/);
   assert.equal(donation.supportContact, 'help@example.com');
-  assert.deepEqual(
-    { ...(await read(donation)), expiresInS: 0 },
-    { ...donation, expiresInS: 0 },
-  );
+  assert.deepEqual(await read(donation), donation);
   await assertTotals(campaign, { raisedTzs: 0, seq: 0 });
 
   await aggregator.approve(donation.reference);

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { MINUTE_MS } from '#core/dates.js';
 import { Screen, Unloaded } from '../../components';
-import { useCampaign, useLiveCampaign } from '../../live';
+import { useCampaign, useLiveUntilRush } from '../../live';
 import { rememberAnonymity } from '../../services/donationService';
 import DonateForm from './DonateForm';
 import DonationProgress from './DonationProgress';
@@ -13,7 +13,7 @@ const DonateScreen = ({ route }) => {
   const { campaignId } = route.params;
   // The campaign's page hands over its socket and what it knows, so neither is paid for twice.
   const campaign = useCampaign(campaignId, { staleTime: MINUTE_MS });
-  useLiveCampaign(campaignId);
+  useLiveUntilRush(campaignId);
   const { attempt, pay, resend, adopt, setAside } = useAttempt(campaignId);
 
   if (attempt && !attempt.isSetAside) {

@@ -2,7 +2,6 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice, Screen, Unloaded } from '../../components';
 import useOnline from '../../hooks/useOnline';
-import { useLiveCampaign } from '../../live';
 import { forgetAttemptAt } from './attempts';
 import NotPaid from './NotPaid';
 import ThankYou from './ThankYou';
@@ -27,7 +26,6 @@ const DonationProgress = ({ attempt, onResend, onStartOver, onSucceeded }) => {
   const isOnline = useOnline();
   const query = useDonation(attempt.donationId, attempt.body.campaignId);
   const donation = query.data;
-  useLiveCampaign(attempt.body.campaignId);
 
   useEffect(() => {
     if (SETTLED.includes(donation?.status)) forgetAttemptAt(donation);
@@ -57,7 +55,6 @@ const DonationProgress = ({ attempt, onResend, onStartOver, onSucceeded }) => {
   return (
     <StatusView
       donation={donation}
-      readAt={query.dataUpdatedAt}
       notice={outOfTouch}
       onResend={onResend}
       onStartOver={onStartOver}

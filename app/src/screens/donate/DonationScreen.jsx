@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Screen, Unloaded } from '../../components';
+import { useLiveUntilRush } from '../../live';
 import { donationQuery, sendDonation } from '../../services/donationService';
 import { attemptOf, loadAttempt, saveAttempt } from './attempts';
 import DonationProgress from './DonationProgress';
@@ -9,6 +10,7 @@ import DonationProgress from './DonationProgress';
 const DonationScreen = ({ route, navigation }) => {
   const { t } = useTranslation();
   const query = useQuery(donationQuery(route.params.donationId));
+  useLiveUntilRush(query.data?.campaignId);
   if (!query.data) {
     return (
       <Screen title={t('donate.donation')}>

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { NETWORKS } from '#core/networks.js';
+import { onServerClock } from '../../api/serverClock';
 import {
   Button,
   Card,
@@ -17,11 +18,10 @@ import { colors } from '../../theme';
 import Outcome from './Outcome';
 import PaymentFacts from './PaymentFacts';
 
-/** Counts down from what the server last said, so a phone with the wrong time still gets it right. */
-const TimeLeft = ({ expiresInS, readAt }) => {
+const TimeLeft = ({ expiresAt }) => {
   const { t } = useTranslation();
-  const seconds =
-    expiresInS - Math.max(0, Math.round((useNow(1000) - readAt) / 1000));
+  const now = onServerClock(useNow(1000));
+  const seconds = Math.floor((Date.parse(expiresAt) - now) / 1000);
   const time = `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
   return (
     <Row>
@@ -35,7 +35,7 @@ const TimeLeft = ({ expiresInS, readAt }) => {
   );
 };
 
-const Waiting = ({ donation, readAt, notice, onStartOver }) => {
+const Waiting = ({ donation, notice, onStartOver }) => {
   const { t } = useTranslation();
   const [isHelpOpen, setHelpOpen] = useState(false);
   const { name: network, menu } = NETWORKS[donation.network];
@@ -59,7 +59,7 @@ const Waiting = ({ donation, readAt, notice, onStartOver }) => {
     >
       {notice}
       <Outcome icon="cellphone-message" title={t('donate.waiting.title')}>
-        <TimeLeft expiresInS={donation.expiresInS} readAt={readAt} />
+        <TimeLeft expiresAt={donation.expiresAt} />
       </Outcome>
       <Card flush>
         <IconRow

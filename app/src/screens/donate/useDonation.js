@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
-import { useIsInFeed, useIsLive } from '../../live';
+import { useCallback, useEffect, useState } from 'react';
+import useOnReturn from '../../hooks/useOnReturn';
+import { useIsInFeed } from '../../live';
 import { POLL_MS } from '../../live/connection';
 import {
   donationQuery,
@@ -8,31 +9,34 @@ import {
   noteDonation,
 } from '../../services/donationService';
 
-const LONGEST_POLL_MS = 30_000;
+// The socket tells only of a success. Polls catch a refusal, and thin out once a prompt seems abandoned.
+const EAGER_FOR_MS = 90_000;
+const IDLE_POLL_MS = 15_000;
 
-// The socket tells of a success, so beside it polls need only catch a refusal, and can thin out.
-const pollDelay = ({ data, dataUpdateCount }, isLive) => {
-  if (!isLive) return POLL_MS;
-  const thinnedMs = Math.min(
-    POLL_MS * dataUpdateCount,
-    LONGEST_POLL_MS,
-    data.expiresInS * 1000,
-  );
-  return Math.max(POLL_MS, thinnedMs);
-};
+const pollDelay = eagerSince =>
+  Date.now() - eagerSince < EAGER_FOR_MS ? POLL_MS : IDLE_POLL_MS;
 
 /** Follows a donation until the server says how it ended. */
 const useDonation = (donationId, campaignId) => {
-  const isLive = useIsLive(campaignId);
+  const [eagerSince, setEagerSince] = useState(Date.now);
   const isInFeed = useIsInFeed(campaignId, donationId);
   const query = useQuery({
     ...donationQuery(donationId),
     enabled: Boolean(donationId),
     refetchOnWindowFocus: 'always',
     refetchInterval: ({ state }) =>
-      isInFlight(state.data) && pollDelay(state, isLive),
+      isInFlight(state.data) && pollDelay(eagerSince),
   });
   const { data: donation, refetch } = query;
+
+  const isWaiting = isInFlight(donation);
+  useOnReturn(
+    useCallback(() => {
+      if (!isWaiting) return;
+      setEagerSince(Date.now());
+      refetch({ cancelRefetch: false });
+    }, [isWaiting, refetch]),
+  );
 
   const isBehindFeed = isInFeed && donation?.status !== 'succeeded';
   useEffect(() => {
