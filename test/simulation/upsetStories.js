@@ -111,7 +111,7 @@ export function upsetPlanner(dice) {
   return number => ({
     play: UPSETS[deal()],
     number,
-    // The first campaign stays open, so that a long run takes its totals past 32 bits.
+    // The first campaign stays open, so that one ledger grows for the whole run.
     fundraiser: dice.between(1, FUNDRAISERS - 1),
     call: dice.pick(['status', 'resend', 'quotes', 'networks']),
     callback: dice.pick(['once', 'repeated', 'lost']),

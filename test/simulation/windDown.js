@@ -7,6 +7,8 @@ import {
   readWithdrawals,
 } from './evidence.js';
 
+const FINAL = ['paid', 'failed', 'rejected'];
+
 const isAtOtherAmount = payment => payment.amountTzs !== payment.requestedTzs;
 
 /** Pays what is still queued, and waits for the server to finish each withdrawal by itself. */
@@ -16,7 +18,7 @@ async function finishWithdrawal(world, { id, reference, campaignId }) {
     const payout = world.aggregator.payment(reference);
     if (payout?.status === 'pending') await world.aggregator.approve(reference);
     const { status } = await world.read(staff, `/withdrawals/${id}`);
-    if (['paid', 'failed', 'rejected'].includes(status)) return true;
+    if (FINAL.includes(status)) return true;
     if (payout) return isAtOtherAmount(payout);
     const { totals } = await world.read(
       staff,
@@ -83,7 +85,7 @@ async function reconcile({ aggregator, bayana }) {
 export async function windDown(world) {
   world.aggregator.behave();
   const open = (await readWithdrawals(world)).filter(
-    ({ settledAt }) => !settledAt,
+    ({ status }) => !FINAL.includes(status),
   );
   await Promise.all(
     open.map(withdrawal => finishWithdrawal(world, withdrawal)),

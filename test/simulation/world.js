@@ -10,14 +10,16 @@ const SETTINGS = {
   AGGREGATOR_TIMEOUT_MS: '1000',
   DONATION_TTL_S: '2',
   RECHECK_AFTER_S: '1',
-  ACCESS_TOKEN_TTL_S: '86400',
 };
 
 const times = (count, make) => Promise.all(Array.from({ length: count }, make));
 
 /** The real server and the stand-in, the people who use them, and notes on what they did. */
 export async function startWorld() {
-  const bayana = await startBayana({ spawn: true });
+  const bayana = await startBayana({
+    spawn: true,
+    env: { ACCESS_TOKEN_TTL_S: '86400', SMS_PER_DAY: '100000000' },
+  });
   const dispatcher = new Agent();
   const urls = [bayana.url];
   let turn = 0;
