@@ -55,6 +55,7 @@ export { default as CategoryFilter } from './shared/CategoryFilter';
 export { default as FeedRow } from './shared/FeedRow';
 export { default as LiveDot } from './shared/LiveDot';
 export { default as OrgBadge } from './shared/OrgBadge';
+export { default as RegionAndDonors } from './shared/RegionAndDonors';
 export { StandingChip, StandingNotice } from './shared/Standing';
 export { default as StatusNotice } from './shared/StatusNotice';
 export { default as Story } from './shared/Story';

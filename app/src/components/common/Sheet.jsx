@@ -61,7 +61,7 @@ const Sheet = ({
           ]}
         >
           <Row spread style={styles.top}>
-            <Text role="heading" variant="heading">
+            <Text role="heading" variant="heading" style={styles.title}>
               {title}
             </Text>
             <IconButton
@@ -97,6 +97,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
   },
+  title: { paddingVertical: spacing.sm },
   content: {
     gap: spacing.lg,
     paddingTop: spacing.xs,

@@ -37,7 +37,7 @@ const PickerBox = ({
 );
 
 const styles = StyleSheet.create({
-  text: { flex: 1, paddingVertical: spacing.sm, fontSize: 16 },
+  text: { flex: 1, paddingVertical: spacing.md, fontSize: 16 },
 });
 
 export default PickerBox;

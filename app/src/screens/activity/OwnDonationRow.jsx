@@ -7,6 +7,7 @@ import {
   Button,
   CampaignCover,
   Card,
+  Icon,
   Money,
   Row,
   StatusChip,
@@ -40,8 +41,15 @@ const OwnDonationRow = ({ donation }) => {
             <Text variant="caption" color="muted">
               {formatDateTime(donation.createdAt)} ·{' '}
               {NETWORKS[donation.network].name}
-              {donation.anonymous && ` · ${t('common.anonymous')}`}
             </Text>
+            {donation.anonymous && (
+              <Row gap={spacing.xs}>
+                <Icon name="incognito" size={14} />
+                <Text variant="caption" color="muted">
+                  {t('common.anonymous')}
+                </Text>
+              </Row>
+            )}
           </View>
         </Row>
         <Row spread wrap>

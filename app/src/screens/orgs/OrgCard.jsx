@@ -1,14 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { regionName } from '#core/regions.js';
-import { Avatar, Card, Icon, Row, Text } from '../../components';
+import {
+  Avatar,
+  Card,
+  Icon,
+  RegionAndDonors,
+  Row,
+  Text,
+} from '../../components';
 import { spacing } from '../../theme';
 import { OrgChip } from './OrgStanding';
 
 const OrgCard = ({ org }) => {
-  const { t, i18n } = useTranslation();
   const navigation = useNavigation();
   return (
     <Card onPress={() => navigation.navigate('Org', { orgId: org.id })}>
@@ -18,10 +22,7 @@ const OrgCard = ({ org }) => {
           <Text variant="subheading" numberOfLines={2}>
             {org.name}
           </Text>
-          <Text variant="caption" color="muted">
-            {regionName(org.region, i18n.language)} ·{' '}
-            {t('common.donors', { count: org.donorCount })}
-          </Text>
+          <RegionAndDonors region={org.region} donorCount={org.donorCount} />
         </View>
         <Icon name="chevron-right" />
       </Row>
