@@ -7,7 +7,7 @@ export const NOTIFICATIONS = {
     sw: `Mchango wako wa ${amount} umepokelewa`,
   }),
   'donation.reversed': amount => ({
-    en: `Your donation of ${amount} was returned`,
+    en: `Your donation of ${amount} was reversed`,
     sw: `Mchango wako wa ${amount} umerudishwa`,
   }),
   'withdrawal.approved': amount => ({
@@ -32,7 +32,7 @@ export const NOTIFICATIONS = {
   }),
   'update.hidden': () => ({
     en: 'Staff hid one of your updates',
-    sw: 'Wakaguzi wameficha taarifa yako moja',
+    sw: 'Wakaguzi wameficha moja ya taarifa zako',
   }),
   'update.restored': () => ({
     en: 'Your update can be seen again',
@@ -40,7 +40,7 @@ export const NOTIFICATIONS = {
   }),
   'receipt.voided': () => ({
     en: 'Staff voided one of your receipts',
-    sw: 'Wakaguzi wamebatilisha risiti yako moja',
+    sw: 'Wakaguzi wamebatilisha moja ya risiti zako',
   }),
   'media.taken_down': () => ({
     en: 'Staff took down a file that you uploaded',
@@ -52,19 +52,19 @@ export const NOTIFICATIONS = {
   }),
   'campaign.rejected': () => ({
     en: 'Your campaign was rejected. Edit it and send it again',
-    sw: 'Kampeni yako imekataliwa. Irekebishe kisha uitume tena',
+    sw: 'Kampeni yako imekataliwa. Ihariri kisha uitume tena',
   }),
   'campaign.held': () => ({
-    en: 'Your campaign was reported. Donations and payouts wait for staff to review it',
-    sw: 'Kampeni yako imeripotiwa. Michango na kutoa pesa vinasubiri ukaguzi',
+    en: 'Your campaign was reported. Donations and withdrawals wait for staff to review it',
+    sw: 'Kampeni yako imeripotiwa. Michango na utoaji wa pesa vinasubiri ukaguzi',
   }),
   'campaign.released': () => ({
-    en: 'Staff dismissed the reports on your campaign',
+    en: 'Staff rejected the reports on your campaign',
     sw: 'Wakaguzi wamekataa ripoti dhidi ya kampeni yako',
   }),
   'campaign.hidden': () => ({
-    en: 'Staff hid your campaign. Donations and payouts have stopped',
-    sw: 'Wakaguzi wameficha kampeni yako. Michango na kutoa pesa vimesimamishwa',
+    en: 'Staff hid your campaign. Donations and withdrawals have stopped',
+    sw: 'Wakaguzi wameficha kampeni yako. Michango na utoaji wa pesa vimesimamishwa',
   }),
   'campaign.restored': () => ({
     en: 'Your campaign can be seen again',
@@ -80,7 +80,7 @@ export const NOTIFICATIONS = {
   }),
   'org.rejected': () => ({
     en: 'Your NGO was rejected. Edit it to send it again',
-    sw: 'Shirika lako limekataliwa. Lirekebishe ili kulituma tena',
+    sw: 'Shirika lako limekataliwa. Lihariri ili kulituma tena',
   }),
   'org.hidden': () => ({
     en: 'Staff hid your NGO',

@@ -2,7 +2,7 @@ import { formatNumber, formatTzs } from './money.js';
 
 /** Why an input was refused, in words that both the app and the API show beside it. */
 export const PROBLEMS = {
-  required: () => ({ en: 'This is required.', sw: 'Sehemu hii inahitajika.' }),
+  required: () => ({ en: 'This is required.', sw: 'Jaza sehemu hii.' }),
   wrong_type: () => ({
     en: 'This is not the right kind of value.',
     sw: 'Thamani hii si ya aina sahihi.',
@@ -77,7 +77,7 @@ export const PROBLEMS = {
   }),
   phone_length: () => ({
     en: 'The length is wrong: a mobile number has 9 digits after +255 or 0.',
-    sw: 'Urefu si sahihi: namba ya simu ina tarakimu 9 baada ya +255 au 0.',
+    sw: 'Idadi ya tarakimu si sahihi: namba ya simu ina tarakimu 9 baada ya +255 au 0.',
   }),
   phone_landline: () => ({
     en: 'This looks like a landline. A mobile number starts with 06 or 07.',
@@ -89,7 +89,7 @@ export const PROBLEMS = {
   }),
   code_format: () => ({
     en: 'Enter the 6 digits from the text message.',
-    sw: 'Weka tarakimu 6 zilizo kwenye ujumbe.',
+    sw: 'Weka tarakimu 6 zilizo kwenye SMS.',
   }),
   email_format: () => ({
     en: 'Enter an e-mail address, like name@example.com.',
@@ -117,7 +117,7 @@ export const PROBLEMS = {
   }),
   period_too_long: ({ max }) => ({
     en: `A statement holds at most ${formatNumber(max)} lines. Choose a shorter period, or download the CSV.`,
-    sw: `Taarifa haizidi mistari ${formatNumber(max)}. Chagua kipindi kifupi zaidi, au pakua CSV.`,
+    sw: `Taarifa ya fedha haizidi mistari ${formatNumber(max)}. Chagua kipindi kifupi zaidi, au pakua CSV.`,
   }),
   date_order: () => ({
     en: 'This date is before the start of the period.',

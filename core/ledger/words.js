@@ -22,8 +22,8 @@ export const ENTRY_WORDS = {
     sw: 'Mchangishaji amelipwa',
   },
   'withdrawal.reversed': {
-    en: 'Payout came back',
-    sw: 'Pesa zilizotolewa zimerudi',
+    en: 'Withdrawal reversed',
+    sw: 'Pesa zilizotolewa zimerudishwa',
   },
   fee: { en: 'Withdrawal fee', sw: 'Makato ya kutoa pesa' },
   'fee.reversed': { en: 'Fee returned', sw: 'Makato yamerudishwa' },
@@ -62,7 +62,7 @@ export const TOTAL_HINTS = {
   },
   feesTzs: {
     en: 'What mobile money charged for withdrawals.',
-    sw: 'Gharama za mtandao za kutoa pesa.',
+    sw: 'Makato ya kutoa pesa kwa simu.',
   },
   pendingTzs: {
     en: 'Asked for by the fundraiser, and not yet paid.',
@@ -148,7 +148,7 @@ export const FAULT_WORDS = {
     sw: `Rekodi ya ${seq} si ile iliyoonekana awali: daftari limeandikwa upya hapo au kabla yake.`,
   }),
   hash_absent: () => ({
-    en: 'No entry has the hash seen earlier: the ledger was rewritten or cut short, or this copy is older than that hash.',
+    en: 'No entry has the fingerprint seen earlier: the ledger was rewritten or cut short, or this copy is older than that fingerprint.',
     sw: 'Hakuna rekodi yenye alama iliyoonekana awali: daftari limeandikwa upya au limekatwa, au nakala hii ni ya zamani.',
   }),
   cut_short: ({ seq }) => ({

@@ -17,7 +17,7 @@ import { checkLinks } from './links.js';
 
 const lockedField = refusal(409, 'locked', {
   en: 'The title, category, beneficiary and NGO cannot change after approval.',
-  sw: 'Kichwa, aina, mnufaika na shirika haviwezi kubadilishwa baada ya kuidhinishwa.',
+  sw: 'Jina la kampeni, aina, mnufaika na shirika haviwezi kubadilishwa baada ya kuidhinishwa.',
 });
 
 function checkEndDate(campaign, endDate) {

@@ -9,8 +9,8 @@ const editedMeanwhile = refusal(409, 'wrong_state', {
 });
 
 const endDatePassed = refusal(409, 'wrong_state', {
-  en: 'Its end date has passed. Reject it, so that its owner can choose a new one.',
-  sw: 'Tarehe yake ya mwisho imepita. Ikatae ili mwenye kampeni achague tarehe mpya.',
+  en: 'Its end date has passed. Reject it, so that the fundraiser can choose a new one.',
+  sw: 'Tarehe yake ya mwisho imepita. Ikatae ili mchangishaji achague tarehe mpya.',
 });
 
 /** The queue of things that need staff's word before the public sees them. */

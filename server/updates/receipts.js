@@ -10,7 +10,7 @@ const spentExceedsRaised = refusal(
   422,
   'spent_exceeds_raised',
   ({ remainingTzs }) => ({
-    en: `Receipts cannot come to more than the campaign has raised. ${formatTzs(remainingTzs)} is left to account for, so enter only the part paid from this campaign.`,
+    en: `Receipts cannot come to more than the campaign has collected. ${formatTzs(remainingTzs)} is left to account for, so enter only the part paid from this campaign.`,
     sw: `Jumla ya risiti haiwezi kuzidi zilizokusanywa. Zimebaki ${formatTzs(remainingTzs)} za kutolea risiti, kwa hiyo weka tu kiasi kilicholipwa na kampeni hii.`,
   }),
 );

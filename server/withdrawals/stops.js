@@ -3,11 +3,11 @@ import { refusal } from '../http/index.js';
 
 const CAUSES = {
   review: {
-    en: 'Payouts are stopped until staff have reviewed this campaign.',
+    en: 'Withdrawals are stopped until staff have reviewed this campaign.',
     sw: 'Utoaji wa pesa umesimamishwa hadi wakaguzi wakague kampeni hii.',
   },
   overdrawn: {
-    en: 'Payouts are stopped while the balance is below zero.',
+    en: 'Withdrawals are stopped while the balance is below zero.',
     sw: 'Utoaji wa pesa umesimamishwa kwa kuwa salio liko chini ya sifuri.',
   },
 };

@@ -4,7 +4,7 @@ import { refusal } from '../../http/index.js';
 
 const smsUnavailable = refusal(503, 'sms_unavailable', {
   en: 'We could not send the text message. Try again shortly.',
-  sw: 'Hatukuweza kutuma ujumbe. Jaribu tena baada ya muda mfupi.',
+  sw: 'Hatukuweza kutuma SMS. Jaribu tena baada ya muda mfupi.',
 });
 
 /** The allowance that every text is counted against. */

@@ -8,11 +8,11 @@ export const WORDS = {
     time: 'Time (East Africa)',
     donor: 'Donor',
     anonymous: 'Anonymous',
-    network: 'Paid by',
+    network: 'Paid with',
     reference: 'Reference',
     scanReceipt: 'Scan to confirm this receipt',
     entryHash: seq =>
-      `It is entry ${seq} of the campaign’s public ledger, with the hash`,
+      `It is entry ${seq} of the campaign’s public ledger, with the fingerprint`,
     support: contact => `Help: ${contact}`,
 
     statement: 'Statement of funds',
@@ -33,7 +33,8 @@ export const WORDS = {
       amount: 'Amount',
       balance: 'Balance',
     },
-    closingHash: seq => `The statement closes at entry ${seq}, with the hash`,
+    closingHash: seq =>
+      `The statement closes at entry ${seq}, with the fingerprint`,
     madeAt: time => `Made on ${time}, East Africa Time`,
     page: (number, count) => `Page ${number} of ${count}`,
   },
@@ -46,14 +47,14 @@ export const WORDS = {
     time: 'Muda (Afrika Mashariki)',
     donor: 'Mchangiaji',
     anonymous: 'Bila jina',
-    network: 'Umelipwa kwa',
+    network: 'Njia ya malipo',
     reference: 'Namba ya kumbukumbu',
     scanReceipt: 'Skani ili kuthibitisha risiti hii',
     entryHash: seq =>
       `Ni rekodi ya ${seq} kwenye daftari la wazi la kampeni, yenye alama`,
     support: contact => `Msaada: ${contact}`,
 
-    statement: 'Taarifa ya mapato na matumizi',
+    statement: 'Taarifa ya fedha',
     campaign: code => `Kampeni ${code}`,
     period: (from, to) => `${from ?? 'Tangu mwanzo'} hadi ${to}`,
     summary: 'Muhtasari, kwa shilingi za Tanzania',
@@ -71,7 +72,8 @@ export const WORDS = {
       amount: 'Kiasi',
       balance: 'Salio',
     },
-    closingHash: seq => `Taarifa inaishia rekodi ya ${seq}, yenye alama`,
+    closingHash: seq =>
+      `Taarifa hii ya fedha inaishia rekodi ya ${seq}, yenye alama`,
     madeAt: time => `Imetolewa ${time}, saa za Afrika Mashariki`,
     page: (number, count) => `Ukurasa ${number} kati ya ${count}`,
   },

@@ -52,7 +52,7 @@ test('a page has preview tags and links to the app, in the language asked for', 
   ]);
   assert.match(
     await textAt(campaign.shareUrl, { 'accept-language': 'sw-TZ' }),
-    /Changia kwenye app/,
+    /Changia kwenye programu/,
   );
   assert.match(
     await textAt(`${campaign.shareUrl}?lang=en`, { 'accept-language': 'sw' }),
