@@ -20,7 +20,7 @@ const Tabs = () => {
 
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
-      {ORDER.filter(name => tabs[name]).map(name => (
+      {ORDER.map(name => (
         <Tab.Screen key={name} name={name} component={tabs[name]} />
       ))}
     </Tab.Navigator>

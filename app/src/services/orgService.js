@@ -1,4 +1,12 @@
-import { api, listQuery, queryClient, recordQuery, refresh } from '../api';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import {
+  api,
+  itemsOf,
+  listQuery,
+  queryClient,
+  recordQuery,
+  refresh,
+} from '../api';
 import { createOnce } from './createOnce';
 
 export const orgsQuery = ({ category, q }) =>
@@ -13,6 +21,11 @@ const MOST_CHOICES = 100;
 
 export const ownOrgsQuery = () =>
   listQuery('/me/orgs', { limit: MOST_CHOICES });
+
+export const useLinkableOrgs = () =>
+  itemsOf(useInfiniteQuery(ownOrgsQuery())).filter(
+    org => org.verified && !org.hidden,
+  );
 
 export const generalCampaignChoicesQuery = orgId =>
   listQuery('/campaigns', { orgId, limit: MOST_CHOICES });

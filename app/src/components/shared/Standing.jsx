@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { STATE_LOOKS } from '../../constants/campaignStates';
 import { Notice } from '../common/Notice';
 import StatusChip from '../common/StatusChip';
-import { STATE_LOOKS } from './StatusNotice';
 
 const LOOKS = {
   ...STATE_LOOKS,

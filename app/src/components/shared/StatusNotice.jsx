@@ -1,15 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { STATE_LOOKS } from '../../constants/campaignStates';
 import { stateOf } from '../../services/campaignService';
 import { Notice } from '../common/Notice';
-
-export const STATE_LOOKS = {
-  draft: { tone: 'neutral', icon: 'pencil-outline' },
-  pending_review: { tone: 'warning', icon: 'clock-outline' },
-  rejected: { tone: 'danger' },
-  paused: { tone: 'warning', icon: 'pause-circle-outline' },
-  ended: { tone: 'neutral', icon: 'flag-checkered' },
-  hidden: { tone: 'danger', icon: 'eye-off-outline' },
-};
 
 const StatusNotice = ({ campaign }) => {
   const { t } = useTranslation();

@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatPhone } from '#core/phones.js';
 import { parseCode } from '#core/text.js';
 import {
   Button,
@@ -43,9 +42,7 @@ const CodeScreen = ({ navigation, route }) => {
     <SignInFrame
       corner={<Mark onDark size={40} />}
       title={t('auth.code.title')}
-      message={t('auth.code.message', {
-        phone: formatPhone(phone).replace(/ /g, '\u00a0'),
-      })}
+      message={t('auth.code.message', { phone })}
       footer={
         <Button
           label={t('auth.code.confirm')}

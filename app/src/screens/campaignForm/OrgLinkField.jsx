@@ -1,13 +1,6 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { itemsOf } from '../../api';
 import { SelectField } from '../../components';
-import { ownOrgsQuery } from '../../services/orgService';
-
-export const useLinkableOrgs = () =>
-  itemsOf(useInfiniteQuery(ownOrgsQuery())).filter(
-    org => org.verified && !org.hidden,
-  );
+import { useLinkableOrgs } from '../../services/orgService';
 
 /** Shown only to someone who manages an approved NGO, or has a link to undo. */
 const OrgLinkField = props => {

@@ -13,10 +13,10 @@ import {
   Text,
 } from '../../components';
 import { previewUri } from '../../media';
+import { useLinkableOrgs } from '../../services/orgService';
 import { useWallets } from '../../services/walletService';
 import { radius, spacing } from '../../theme';
 import { formatDate } from '../../utils/dates';
-import { useLinkableOrgs } from './OrgLinkField';
 
 const Summary = ({ step, onEdit, children }) => {
   const { t } = useTranslation();

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { StatusChip } from '../../components';
-import TitleBar from '../../components/common/TitleBar';
+import { StatusChip, TitleBar } from '../../components';
 import { colors, spacing } from '../../theme';
 import { STEPS } from './useSteps';
 

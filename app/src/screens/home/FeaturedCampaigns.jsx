@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
-import { CampaignCard, Section } from '../../components';
+import { CampaignPoster, Section } from '../../components';
 import { spacing } from '../../theme';
 
 const renderCampaign = ({ item }) => (
-  <CampaignCard campaign={item} style={styles.card} />
+  <CampaignPoster campaign={item} style={styles.card} />
 );
 
 const FeaturedCampaigns = ({ campaigns }) => {
@@ -13,7 +13,7 @@ const FeaturedCampaigns = ({ campaigns }) => {
   return (
     <Section title={t('home.featured')}>
       {campaigns.length === 1 ? (
-        <CampaignCard campaign={campaigns[0]} />
+        <CampaignPoster campaign={campaigns[0]} />
       ) : (
         <FlatList
           horizontal

@@ -9,7 +9,7 @@ import CampaignCover from './CampaignCover';
 import CampaignHeadline from './CampaignHeadline';
 import CampaignProgress from './CampaignProgress';
 
-const CampaignCard = ({ campaign, style }) => {
+const CampaignPoster = ({ campaign, style }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -52,4 +52,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default memo(CampaignCard);
+export default memo(CampaignPoster);
