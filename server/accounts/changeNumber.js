@@ -1,8 +1,7 @@
 import { logAction } from '../actions/index.js';
 import { now } from '../clock.js';
 import { isUniqueViolation, write } from '../db/index.js';
-import { holdAccount } from '../holdAccount.js';
-import { invalid, refusal } from '../http/index.js';
+import { holdAccount, invalid, refusal } from '../http/index.js';
 import { notify } from '../notifications/index.js';
 import { redeemCodes, sendCodes } from './codes.js';
 import { findAccount, presentUser } from './profile.js';

@@ -2,11 +2,10 @@ import { randomInt } from 'node:crypto';
 import { deliverText, smsBudget } from '../adapters/sms/index.js';
 import {
   dailyLimit,
-  DAY_S,
   refundAllowance,
   spendAllowance,
 } from '../allowances/index.js';
-import { now, secondsFromNow, secondsSince } from '../clock.js';
+import { DAY_S, now, secondsFromNow, secondsSince } from '../clock.js';
 import { lockKeys, write } from '../db/index.js';
 import { refusal } from '../http/index.js';
 import { keyedHash } from '../keyedHash.js';

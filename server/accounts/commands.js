@@ -1,14 +1,8 @@
-import { InvalidArgumentError } from 'commander';
 import { parsePhone } from '#core/phones.js';
-import { describeProblem } from '#core/problems.js';
-import { withServices } from '../cli/index.js';
+import { readBy, withServices } from '../cli/index.js';
 import { listStaff, moveAccount, setRole } from './operator.js';
 
-function readPhone(input) {
-  const { value, problem } = parsePhone(input);
-  if (problem) throw new InvalidArgumentError(describeProblem(problem, 'en'));
-  return value;
-}
+const readPhone = readBy(parsePhone);
 
 const changeRole = (role, outcome) =>
   withServices([], async ({ db }, phone) => {

@@ -1,8 +1,7 @@
 import { totalsOf } from '#core/ledger/totals.js';
 import { logAction } from '../actions/index.js';
 import { write } from '../db/index.js';
-import { holdAccount } from '../holdAccount.js';
-import { refusal } from '../http/index.js';
+import { holdAccount, refusal } from '../http/index.js';
 import { eraseAccount } from './erase.js';
 
 const balanceRemaining = refusal(409, 'balance_remaining', {

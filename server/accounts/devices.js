@@ -1,7 +1,6 @@
 import { logAction } from '../actions/index.js';
 import { write } from '../db/index.js';
-import { holdAccount } from '../holdAccount.js';
-import { errors, readPage } from '../http/index.js';
+import { errors, holdAccount, readPage } from '../http/index.js';
 
 export const listDevices = (db, user, page) =>
   readPage(db('devices').where({ userId: user.id }), page, {

@@ -1,10 +1,10 @@
 import { wasApproved } from '#core/campaigns.js';
+import { redactorFor } from '../actions/index.js';
 import { endCampaignsOf } from '../campaigns/index.js';
 import { now } from '../clock.js';
 import { updateRows } from '../db/index.js';
 import { forgetNotificationsOf } from '../notifications/index.js';
 import { retireOrgsOf } from '../orgs/index.js';
-import { redactorFor } from '../personalDetails.js';
 
 /** Free text that stays, and may name the user: its table, its columns and which rows. */
 function textsAbout(trx, userId) {

@@ -1,7 +1,6 @@
 import { logAction } from '../actions/index.js';
 import { write } from '../db/index.js';
-import { holdAccount } from '../holdAccount.js';
-import { errors } from '../http/index.js';
+import { errors, holdAccount } from '../http/index.js';
 
 export const presentUser = account => ({
   id: account.id,

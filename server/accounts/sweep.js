@@ -1,5 +1,4 @@
-import { DAY_S } from '../allowances/index.js';
-import { now, secondsFromNow } from '../clock.js';
+import { DAY_S, now, secondsFromNow } from '../clock.js';
 import { write } from '../db/index.js';
 
 const ROWS_AT_ONCE = 500;

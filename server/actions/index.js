@@ -1,5 +1,7 @@
 import { now } from '../clock.js';
-import { withoutPersonalDetails } from '../personalDetails.js';
+import { withoutPersonalDetails } from './personalDetails.js';
+
+export { redactorFor } from './personalDetails.js';
 
 /**
  * Records a staff decision or an account change in a log that cannot be edited. It outlives

@@ -1,13 +1,10 @@
-import { DAY_MS } from '#core/dates.js';
-import { now, secondsFromNow, secondsSince } from '../clock.js';
+import { DAY_S, HOUR_S, now, secondsFromNow, secondsSince } from '../clock.js';
 import { refusal } from '../http/index.js';
 
 /*
  * An allowance counts something for 24 hours from its first use. It is kept in the database, so it
  * holds across processes and restarts.
  */
-
-export const DAY_S = DAY_MS / 1000;
 
 /** Uses one of `perDay`, or throws `refuse({retryAfterS})`, which undoes the transaction. */
 export async function spendAllowance(trx, { key, perDay, refuse }) {
@@ -35,7 +32,7 @@ export async function refundAllowance(trx, { key }) {
 /** Declares the 429 of a daily limit, which gives the wait in hours. */
 export const dailyLimit = ({ en, sw }) =>
   refusal(429, 'rate_limited', ({ retryAfterS }) => {
-    const hours = Math.ceil(retryAfterS / 3600);
+    const hours = Math.ceil(retryAfterS / HOUR_S);
     return {
       en: `${en} Try again in ${hours === 1 ? 'an hour' : `${hours} hours`}.`,
       sw: `${sw} Jaribu tena baada ya saa ${hours}.`,

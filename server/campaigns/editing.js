@@ -4,11 +4,16 @@ import {
   LOCKED_FIELDS,
   wasApproved,
 } from '#core/campaigns.js';
-import { changesTo } from '../changesTo.js';
 import { now } from '../clock.js';
 import { newId } from '../db/index.js';
-import { holdAccount } from '../holdAccount.js';
-import { errors, findRepeat, invalid, refusal } from '../http/index.js';
+import {
+  changesTo,
+  errors,
+  findRepeat,
+  holdAccount,
+  invalid,
+  refusal,
+} from '../http/index.js';
 import { attachMedia } from '../media/index.js';
 import { searchTextOf } from '../search/index.js';
 import { changeCampaign, requireMove } from './change.js';

@@ -9,7 +9,6 @@ export {
   strangersView,
 } from './access.js';
 export { changeCampaign, tellOwner } from './change.js';
-export { findCampaignByCode } from './codes.js';
 export { endCampaignsOf } from './ending.js';
 export { feedQuery, presentFeedItem } from './feed.js';
 export {

@@ -3,11 +3,11 @@ import { wasApproved } from '#core/campaigns.js';
 import * as rules from '#core/fields.js';
 import { LIMITS } from '#core/limits.js';
 import { write } from '../db/index.js';
-import { holdAccount } from '../holdAccount.js';
 import {
   field,
   fields,
   flag,
+  holdAccount,
   orLeftOut,
   paging,
   withStatus,

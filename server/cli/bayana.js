@@ -1,9 +1,9 @@
 #!/usr/bin/env node
 import { program } from 'commander';
 import { commands } from '../features.js';
+import { description, version } from '../operations/index.js';
 import { OperatorError } from '../OperatorError.js';
 import { startServer } from '../serve.js';
-import { description, version } from '../version.js';
 
 async function serve() {
   const stopSignal = new Promise(resolve => {

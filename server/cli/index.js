@@ -1,2 +1,3 @@
 export { showProgress } from './progress.js';
+export { readBy } from './readBy.js';
 export { withServices } from './withServices.js';

@@ -1,5 +1,7 @@
 export { createApp } from './app.js';
-export { ApiError, errors, invalid, refusal, REFUSALS } from './errors.js';
+export { changesTo } from './changesTo.js';
+export { errors, invalid, refusal, REFUSALS } from './errors.js';
+export { holdAccount } from './holdAccount.js';
 export {
   findRepeat,
   idempotencyConflict,

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 import { mkdir, readdir, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
-import { flush } from '../flush.js';
+import { flush } from './flush.js';
 
 /* Each key has a folder, which holds `file` and, for an image, `medium` and `small`. */
 

@@ -1,6 +1,7 @@
 import { clearUnattached } from './unattached.js';
 
 export { digestOfMedia, mediaFolder } from './files.js';
+export { flush } from './flush.js';
 export { routes } from './routes.js';
 export { attachMedia } from './unattached.js';
 export {

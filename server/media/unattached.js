@@ -1,13 +1,12 @@
 import { mkdir, readdir, stat } from 'node:fs/promises';
 import path from 'node:path';
-import { DAY_MS, HOUR_MS } from '#core/dates.js';
-import { now, secondsFromNow } from '../clock.js';
+import { HOUR_MS } from '#core/dates.js';
+import { DAY_S, now, secondsFromNow } from '../clock.js';
 import { write } from '../db/index.js';
 import { invalid } from '../http/index.js';
 import { folderOf, incomingFolder, removeFolder } from './files.js';
 import { isImage } from './urls.js';
 
-const DAY_S = DAY_MS / 1000;
 // Long enough for a draft that is finished next week.
 const KEPT_S = 7 * DAY_S;
 // A file this close to its clearing cannot be attached, so the two never race.

@@ -1,12 +1,11 @@
-import { DAY_MS } from '#core/dates.js';
 import { describeNotification } from '#core/notifications.js';
 import { sendText } from '../adapters/sms/index.js';
-import { secondsFromNow, secondsSince } from '../clock.js';
+import { DAY_S, secondsFromNow, secondsSince } from '../clock.js';
 import { claimDue, updateRows, write } from '../db/index.js';
 import { notificationsQuery, presentNotification } from './present.js';
 
 const LEASE_S = 300;
-const GIVE_UP_AFTER_S = DAY_MS / 1000;
+const GIVE_UP_AFTER_S = DAY_S;
 
 /**
  * Sends the notifications whose time in `column` has come. One that fails waits as long again as

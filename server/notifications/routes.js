@@ -2,8 +2,14 @@ import { z } from 'zod';
 import { id, oneOf, text } from '#core/fields.js';
 import { now } from '../clock.js';
 import { lockKeys, write } from '../db/index.js';
-import { holdAccount } from '../holdAccount.js';
-import { field, fields, orLeftOut, paging, readPage } from '../http/index.js';
+import {
+  field,
+  fields,
+  holdAccount,
+  orLeftOut,
+  paging,
+  readPage,
+} from '../http/index.js';
 import { sha256 } from '../sha256.js';
 import { notificationsQuery, presentNotification } from './present.js';
 

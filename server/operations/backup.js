@@ -3,8 +3,7 @@ import { copyFile, mkdir, readdir, rename } from 'node:fs/promises';
 import path from 'node:path';
 import { showProgress, withServices } from '../cli/index.js';
 import { sqliteFile } from '../db/index.js';
-import { flush } from '../flush.js';
-import { mediaFolder } from '../media/index.js';
+import { flush, mediaFolder } from '../media/index.js';
 import { OperatorError } from '../OperatorError.js';
 import { databaseSettings, readSettings } from '../settings.js';
 

@@ -1,26 +1,19 @@
 import assert from 'node:assert/strict';
-import { InvalidArgumentError } from 'commander';
 import { addDays, eastAfricaDate } from '#core/dates.js';
 import * as rules from '#core/fields.js';
 import { formatTzs } from '#core/money.js';
 import { NETWORK_IDS, suggestNetwork } from '#core/networks.js';
-import { describeProblem } from '#core/problems.js';
 import {
   aggregatorSettings,
   openAggregator,
   webhookSettings,
 } from '../adapters/aggregator/index.js';
+import { readBy } from '../cli/index.js';
 import { newReference, WEBHOOK_PATH } from '../networks/index.js';
 import { OperatorError } from '../OperatorError.js';
 import { readSettings, setting } from '../settings.js';
 
 const QUOTED_TZS = 10_000;
-
-const optionBy = rule => input => {
-  const { value, problem } = rule(input);
-  if (problem) throw new InvalidArgumentError(describeProblem(problem, 'en'));
-  return value;
-};
 
 /* A check resolves to what it saw, or throws. */
 
@@ -162,26 +155,26 @@ export const checkAdapterCommand = program =>
     .option(
       '--phone <number>',
       'a wallet of your own, to look up',
-      optionBy(rules.phone),
+      readBy(rules.phone),
     )
     .option(
       '--network <network>',
       'its network, if not the one that the number suggests',
-      optionBy(rules.network),
+      readBy(rules.network),
     )
     .option(
       '--name <name>',
       'its registered name, for --pay-out',
-      optionBy(rules.name),
+      readBy(rules.name),
     )
     .option(
       '--collect <amount>',
       'prompt it to pay this much real money',
-      optionBy(rules.donationFields.amountTzs),
+      readBy(rules.donationFields.amountTzs),
     )
     .option(
       '--pay-out <amount>',
       'send it this much real money',
-      optionBy(rules.donationFields.amountTzs),
+      readBy(rules.donationFields.amountTzs),
     )
     .action(checkAdapter);

@@ -4,6 +4,7 @@ import { healthRoute } from './health.js';
 
 export { startMonitoring } from './monitoring.js';
 export { withDescription } from './openapi.js';
+export { description, version } from './version.js';
 
 export const routes = [healthRoute];
 export const commands = [backupCommand, restoreCommand, checkAdapterCommand];

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { keyRule, prepareJson, REFUSALS } from '../http/index.js';
 import { perServer } from '../perServer.js';
-import { description, version } from '../version.js';
+import { description, version } from './version.js';
 
 const SECURITY = {
   optional: [{}, { bearer: [] }],

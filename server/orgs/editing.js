@@ -1,8 +1,12 @@
-import { changesTo } from '../changesTo.js';
 import { now } from '../clock.js';
 import { locked, newId } from '../db/index.js';
-import { holdAccount } from '../holdAccount.js';
-import { errors, findRepeat, invalid } from '../http/index.js';
+import {
+  changesTo,
+  errors,
+  findRepeat,
+  holdAccount,
+  invalid,
+} from '../http/index.js';
 import { attachMedia } from '../media/index.js';
 import { keepIndexed, searchTextOf } from '../search/index.js';
 import { findVisibleOrg, isListed } from './access.js';

@@ -1,6 +1,7 @@
 import { reconcileCommand, reconcileDaily } from './reconcileRuns.js';
-import { flagStuckPayouts, recheckJobs } from './rechecks.js';
+import { recheckJobs } from './rechecks.js';
 import { staffRoutes } from './staffRoutes.js';
+import { flagStuckPayouts } from './stuckPayouts.js';
 import { webhookRoute } from './webhook.js';
 
 export { exceptionReview } from './exceptions.js';

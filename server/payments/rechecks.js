@@ -1,4 +1,4 @@
-import { now, secondsFromNow, secondsSince } from '../clock.js';
+import { DAY_S, HOUR_S, now, secondsFromNow, secondsSince } from '../clock.js';
 import { claimDue, write } from '../db/index.js';
 import { workOnEach } from '../jobs/index.js';
 import { callLeaseS } from '../networks/index.js';
@@ -7,8 +7,6 @@ import { hasMoved, isBooked, KINDS } from './kinds.js';
 import { settlePayment } from './settle.js';
 
 const BATCH = 20;
-const HOUR_S = 3600;
-const DAY_S = 24 * HOUR_S;
 const RESENDS_BEFORE_EXCEPTION = 2;
 
 /** A payout is asked about until it is final, and a donation for a day. */
@@ -131,30 +129,3 @@ export const requestRecheck = (db, reference) =>
     }
     return false;
   });
-
-export const flagStuckPayouts = {
-  name: 'flag stuck payouts',
-  async run({ db }) {
-    const stuck = await db('withdrawals')
-      .where({ status: 'processing' })
-      .where('sentAt', '<=', secondsFromNow(-HOUR_S))
-      .whereNotExists(
-        db('exceptions').where({
-          kind: 'payout_stuck',
-          reference: db.ref('withdrawals.reference'),
-        }),
-      )
-      .limit(BATCH);
-    if (stuck.length === 0) return false;
-
-    const exceptions = stuck.map(record =>
-      exceptionAbout(
-        'payout_stuck',
-        { kind: 'payout', reference: record.reference },
-        record,
-      ),
-    );
-    await write(db, trx => openExceptions(trx, exceptions));
-    return stuck.length === BATCH;
-  },
-};

@@ -1,8 +1,7 @@
 import { LIMITS } from '#core/limits.js';
 import { now } from '../clock.js';
 import { newId } from '../db/index.js';
-import { holdAccount } from '../holdAccount.js';
-import { errors, readPage } from '../http/index.js';
+import { errors, holdAccount, readPage } from '../http/index.js';
 import { hide } from './hiding.js';
 import { holdCampaign, releaseCampaign } from './holds.js';
 import { findPeople } from './lookups.js';

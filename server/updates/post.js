@@ -1,8 +1,7 @@
 import { wasApproved } from '#core/campaigns.js';
 import { findOwnCampaign } from '../campaigns/index.js';
 import { announce, newId, write } from '../db/index.js';
-import { holdAccount } from '../holdAccount.js';
-import { errors, findRepeat } from '../http/index.js';
+import { errors, findRepeat, holdAccount } from '../http/index.js';
 import { withBook } from '../ledger/index.js';
 import { attachMedia } from '../media/index.js';
 import { donorsToNotify } from './notifyDonors.js';

@@ -2,8 +2,7 @@ import { WITHDRAWAL_OPEN } from '#core/states.js';
 import { logAction } from '../actions/index.js';
 import { now } from '../clock.js';
 import { locked, newId, write } from '../db/index.js';
-import { holdAccount } from '../holdAccount.js';
-import { errors, invalid, refusal } from '../http/index.js';
+import { errors, holdAccount, invalid, refusal } from '../http/index.js';
 import { notify } from '../notifications/index.js';
 import { lookUpToAdd } from './lookups.js';
 

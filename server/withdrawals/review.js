@@ -1,6 +1,6 @@
 import { WITHDRAWAL_OPEN, withdrawalStates } from '#core/states.js';
 import { presentTotals } from '../campaigns/index.js';
-import { secondsFromNow } from '../clock.js';
+import { DAY_S, secondsFromNow } from '../clock.js';
 import { write } from '../db/index.js';
 import { errors, readPage } from '../http/index.js';
 import { notify } from '../notifications/index.js';
@@ -14,7 +14,7 @@ import {
 import { failPayout } from './settle.js';
 import { refuseCampaign, refusePayout } from './stops.js';
 
-const WEEK_S = 7 * 24 * 3600;
+const WEEK_S = 7 * DAY_S;
 
 async function reject(trx, book, { id, campaignId, amountTzs }, reason) {
   book.add(campaignId, { type: 'withdrawal.released', amountTzs, ref: id });

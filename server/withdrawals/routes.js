@@ -17,7 +17,8 @@ import {
   withdrawalsWithWallet,
 } from './queries.js';
 import { findOwnersWallet, quoteWithdrawal } from './quote.js';
-import { requestWithdrawal, settleRemainder } from './request.js';
+import { settleRemainder } from './remainder.js';
+import { requestWithdrawal } from './request.js';
 import { cancelWithdrawal } from './review.js';
 
 const request = { campaignId: field(id), ...fields(withdrawalFields) };

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { routes } from '../../../server/features.js';
-import { version } from '../../../server/version.js';
+import { version } from '../../../server/operations/index.js';
 import {
   createClient,
   createDatabase,

@@ -1,5 +1,5 @@
-import { lockKeys } from './db/index.js';
-import { errors } from './http/index.js';
+import { lockKeys } from '../db/index.js';
+import { errors } from './errors.js';
 
 /**
  * The signed-in user's row, held until the transaction ends. A request may have been admitted just
