@@ -149,6 +149,22 @@ test('a denied camera is explained, and a file can be picked instead', async t =
   assert.equal((await published())[0].photos.length, 1);
 });
 
+test('an update cannot be published without a photo that is still being compressed', async t => {
+  const { page, published } = await startUpdate(t);
+  await page.evaluate(() => {
+    const { convertToBlob } = OffscreenCanvas.prototype;
+    const held = new Promise(resolve => (window.finishCompressing = resolve));
+    OffscreenCanvas.prototype.convertToBlob = function (options) {
+      return held.then(() => convertToBlob.call(this, options));
+    };
+  });
+  await addFiles(page, ADD_PHOTO, photoFile('well'));
+  await seeDisabled(page, 'Review and publish');
+
+  await page.evaluate(() => window.finishCompressing());
+  assert.equal((await published())[0].photos.length, 1);
+});
+
 test('an upload shows its progress, and one that fails is retried alone', async t => {
   const { page, uploads, published } = await startUpdate(t);
   const second = new Promise(resolve => {

@@ -6,6 +6,7 @@ import { colors, radius, spacing } from '../theme';
 import { attach } from './attachments';
 import { formatBytes, KINDS } from './kinds';
 import { PICKERS } from './pickers';
+import { useIsPreparing } from './uploads';
 
 const ICONS = {
   camera: 'camera-outline',
@@ -46,6 +47,7 @@ const Obstacle = ({ source, obstacle, onPickFile }) => {
 const FileSources = ({ kind, room, onAdd }) => {
   const { t } = useTranslation();
   const [last, setLast] = useState({});
+  const isPreparing = useIsPreparing();
   // Taps can come faster than renders, and a second picker would never be answered.
   const isOpen = useRef(false);
 
@@ -58,7 +60,10 @@ const FileSources = ({ kind, room, onAdd }) => {
 
   const choose = async source => {
     const { files, obstacle } = await PICKERS[source]({ kind, room });
+    if (files.length === 0) return { source, obstacle };
+
     setLast({ source, isBusy: true });
+    useIsPreparing.setState(true);
     const { attachments, refused } = await attach(files.slice(0, room), kind);
     if (attachments.length > 0) onAdd(attachments);
     const refusals = refused.map(describe);
@@ -75,6 +80,7 @@ const FileSources = ({ kind, room, onAdd }) => {
         refusals: [t('media.refused.notKept')],
       })),
     );
+    useIsPreparing.setState(false);
     isOpen.current = false;
   };
 
@@ -95,7 +101,7 @@ const FileSources = ({ kind, room, onAdd }) => {
             <Touchable
               key={source}
               aria-label={t(`media.add.${kind}.${source}`)}
-              disabled={last.isBusy}
+              disabled={isPreparing}
               onPress={() => addFrom(source)}
               style={styles.source}
             >

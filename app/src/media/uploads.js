@@ -15,6 +15,9 @@ export const useTransfers = create(() => ({}));
 
 onSignOut(() => useTransfers.setState({}, true));
 
+/** True while picked files are being compressed, when no form's value holds them yet. */
+export const useIsPreparing = create(() => false);
+
 export const isUploaded = ({ key, uploadedAt } = {}) =>
   Boolean(key) && (!uploadedAt || Date.now() - uploadedAt < KEY_LIFE_MS);
 

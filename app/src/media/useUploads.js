@@ -2,7 +2,12 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 import useOnline from '../hooks/useOnline';
-import { ensureUpload, isUploaded, useTransfers } from './uploads';
+import {
+  ensureUpload,
+  isUploaded,
+  useIsPreparing,
+  useTransfers,
+} from './uploads';
 
 // Progress is left out, so that it redraws a file's tile and not the whole form.
 const outcomeIn = transfer =>
@@ -15,6 +20,7 @@ const outcomeIn = transfer =>
 const useUploads = (attachments, onChange) => {
   const { t } = useTranslation();
   const isOnline = useOnline();
+  const isPreparing = useIsPreparing();
   const outcomes = useTransfers(
     useShallow(all => attachments.map(({ id }) => outcomeIn(all[id]))),
   );
@@ -35,7 +41,7 @@ const useUploads = (attachments, onChange) => {
     }
   }, [attachments, outcomes, onChange]);
 
-  if (attachments.every(isUploaded)) return { isReady: true };
+  if (!isPreparing && attachments.every(isUploaded)) return { isReady: true };
   const hasFailed = outcomes.some(outcome => outcome?.error);
   return {
     isReady: false,

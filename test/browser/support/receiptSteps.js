@@ -6,6 +6,7 @@ import {
 } from '../../../dev/demo/artwork/index.js';
 import { ok } from '../../support/client.js';
 import { eventually } from '../../support/eventually.js';
+import { upload } from '../../support/receipts.js';
 import { openLink, pickFiles, tap } from './gestures.js';
 import { linkTo } from './givingSteps.js';
 
@@ -35,11 +36,8 @@ export const slipFile = async receipt =>
 export const pdfFile = async receipt =>
   asPicked('Ankara ya duka №7.pdf', await receiptPdf(receipt));
 
-async function upload(person, kind, blob) {
-  const form = new FormData();
-  form.set('file', await blob, kind);
-  return (await ok(person.post(`/media?kind=${kind}`, form))).key;
-}
+const keyOf = async (person, kind, blob) =>
+  (await ok(upload(person, await blob, kind))).key;
 
 /** Posts through the API. Each receipt is `{note, spentTzs, isPdf?}`, and gets a file that says so. */
 export async function postUpdate(
@@ -49,12 +47,12 @@ export async function postUpdate(
 ) {
   const body = { text, photoKeys: [], receipts: [] };
   for (const scene of scenes)
-    body.photoKeys.push(await upload(owner, 'photo', scenePhoto(scene)));
+    body.photoKeys.push(await keyOf(owner, 'photo', scenePhoto(scene)));
   for (const { isPdf, ...receipt } of receipts) {
     const file = isPdf ? receiptPdf(receipt) : receiptPhoto(receipt);
     body.receipts.push({
       ...receipt,
-      fileKey: await upload(owner, 'receipt', file),
+      fileKey: await keyOf(owner, 'receipt', file),
     });
   }
   return ok(owner.post(`/campaigns/${campaign.id}/updates`, body));

@@ -39,16 +39,13 @@ const MoneyPicture = ({ campaignId }) => {
     label: TOTAL_WORDS[field][language],
     hint: TOTAL_HINTS[field][language],
   });
-  const isAhead = totals.spentAheadTzs > 0;
   const parts = moneyPartsOf(totals)
     .filter(({ field, amountTzs }) => field !== 'pendingTzs' || amountTzs > 0)
     .map(part => ({
       ...lineFor(part.field),
       ...part,
       testID: `part-${part.field}`,
-      // This is then only some of the spending, and one name must not stand for two amounts.
-      ...(isAhead &&
-        part.field === 'spentTzs' && { label: t('ledger.spentOfWithdrawn') }),
+      label: part.words[language],
     }));
 
   return (
@@ -69,7 +66,7 @@ const MoneyPicture = ({ campaignId }) => {
         {totals.availableTzs < 0 && (
           <Notice tone="warning">{t('ledger.overdrawn')}</Notice>
         )}
-        {isAhead && (
+        {totals.spentAheadTzs > 0 && (
           <View style={styles.ahead}>
             <MoneyLine {...lineFor('spentAheadTzs')} />
           </View>
