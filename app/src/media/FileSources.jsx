@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Linking, StyleSheet, View } from 'react-native';
 import { Button, Icon, Notice, Text, Touchable } from '../components';
 import { colors, radius, spacing } from '../theme';
-import { attach } from './attachments';
+import { attach, discardPicked } from './attachments';
 import { formatBytes, KINDS } from './kinds';
 import { PICKERS } from './pickers';
 import { useIsPreparing } from './uploads';
@@ -66,6 +66,7 @@ const FileSources = ({ kind, room, onAdd }) => {
     useIsPreparing.setState(true);
     const { attachments, refused } = await attach(files.slice(0, room), kind);
     if (attachments.length > 0) onAdd(attachments);
+    discardPicked(files);
     const refusals = refused.map(describe);
     if (files.length > room)
       refusals.push(t('media.refused.noRoom', { count: files.length - room }));

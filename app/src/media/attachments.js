@@ -6,6 +6,7 @@ import {
   read,
   readDir,
   stat,
+  TemporaryDirectoryPath,
   unlink,
 } from '@dr.pogodin/react-native-fs';
 import { keepLocalCopy } from '@react-native-documents/picker';
@@ -50,6 +51,22 @@ export const keysOf = attachments => attachments.map(({ key }) => key);
 export const discardCopies = attachments =>
   Promise.allSettled(attachments.map(each => unlink(pathOf(each))));
 
+const pathIn = uri => decodeURIComponent(uri.replace(/^file:\/*/, '/'));
+
+// iOS names its folders with or without "/private".
+const isTemporary = path =>
+  [path, `/private${path}`].some(each =>
+    each.startsWith(TemporaryDirectoryPath),
+  );
+
+/** A picker leaves a full-size copy of each file behind. Some galleries hand over the original itself. */
+export const discardPicked = files =>
+  Promise.allSettled(
+    files.map(
+      async ({ uri }) => isTemporary(pathIn(uri)) && unlink(pathIn(uri)),
+    ),
+  );
+
 const compress = async ({ uri, mime }) => {
   // As a JPEG, a logo's clear background would turn black.
   const format = /png/i.test(mime) ? 'PNG' : 'JPEG';
@@ -73,7 +90,7 @@ const copyPdf = async ({ uri }) => {
     destination: 'cachesDirectory',
   });
   if (copy.status !== 'success') throw new Error(copy.copyError);
-  const path = decodeURIComponent(copy.localUri.replace(/^file:\/*/, '/'));
+  const path = pathIn(copy.localUri);
   if ((await read(path, PDF_MARK.length, 0, 'ascii')) !== PDF_MARK)
     throw new Error('Not a PDF');
   return { path, mime: PDF, bytes: (await stat(path)).size };

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { wasApproved } from '#core/campaigns.js';
 import { Loading, Screen, Unloaded } from '../../components';
 import { useCampaign } from '../../live';
+import { discardCopies } from '../../media';
 import { useCampaignDraft } from './campaignDraft';
 import CampaignSteps from './CampaignSteps';
 
@@ -17,6 +18,7 @@ const CampaignEditor = ({ campaign }) => {
   const clearThen = then => async () => {
     setClearing(true);
     await draft.clear().finally(then);
+    discardCopies(draft.changes.photos ?? []);
   };
   const leave = () => {
     if (!navigation.isFocused()) return;
