@@ -1,7 +1,7 @@
 import { LIMITS } from '#core/limits.js';
 
 export const PDF = 'application/pdf';
-export const MEGABYTE = 1_048_576;
+const MEGABYTE = 1_048_576;
 
 // iOS calls a JPEG "image/jpg". Cameras also write HEIC, which compressing turns into a JPEG.
 const FROM_A_CAMERA = ['image/jpeg', 'image/jpg', 'image/heic', 'image/heif'];

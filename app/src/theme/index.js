@@ -1,3 +1,10 @@
-export { categoryColors, colorOf, colors, gradients, tones } from './colors';
-export { radius, shadows, sizes, spacing } from './spacing';
+export {
+  categoryColors,
+  colorOf,
+  colors,
+  gradients,
+  moneyColors,
+  tones,
+} from './colors';
+export { radius, ruledOff, shadows, sizes, spacing } from './spacing';
 export { fonts, typography } from './typography';

@@ -1,3 +1,6 @@
+import { StyleSheet } from 'react-native';
+import { colors } from './colors';
+
 export const spacing = {
   xs: 4,
   sm: 8,
@@ -18,4 +21,11 @@ export const shadows = {
       '0 1px 2px rgba(16, 24, 40, 0.05), 0 2px 8px rgba(16, 24, 40, 0.05)',
   },
   raised: { boxShadow: '0 6px 20px rgba(10, 61, 98, 0.2)' },
+};
+
+/** Sets the lower part of a card off from what is above it. */
+export const ruledOff = {
+  paddingTop: spacing.md,
+  borderTopWidth: StyleSheet.hairlineWidth,
+  borderTopColor: colors.border,
 };

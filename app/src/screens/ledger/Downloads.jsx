@@ -2,8 +2,14 @@ import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { addDays, eastAfricaDate } from '#core/dates.js';
 import { describeProblem } from '#core/problems.js';
-import { Card, IconRow, RadioCards, Sheet, Text } from '../../components';
-import DateField from '../../components/forms/DateField';
+import {
+  Card,
+  DateField,
+  IconRow,
+  RadioCards,
+  Sheet,
+  Text,
+} from '../../components';
 import { useLanguage } from '../../i18n';
 import DocumentButtons from '../../media/DocumentButtons';
 import { ledgerSheet, statement } from '../../services/ledgerService';

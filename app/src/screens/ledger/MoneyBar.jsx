@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, spacing } from '../../theme';
-import { moneyColors } from '../../theme/moneyColors';
+import { colors, moneyColors, radius, spacing } from '../../theme';
 
 const paint = ({ field }) => ({ backgroundColor: moneyColors[field] });
 

@@ -5,7 +5,7 @@ import { moneyPartsOf, TOTAL_HINTS, TOTAL_WORDS } from '#core/ledger/words.js';
 import { Card, Money, Notice, Row, Section, Text } from '../../components';
 import { useLanguage } from '../../i18n';
 import { useCampaignTotals } from '../../live';
-import { colors, radius, spacing } from '../../theme';
+import { colors, radius, ruledOff, spacing } from '../../theme';
 import MoneyBar from './MoneyBar';
 
 const MoneyLine = ({ testID, label, hint, amountTzs }) => (
@@ -97,9 +97,7 @@ const styles = StyleSheet.create({
   },
   sums: {
     gap: spacing.sm,
-    paddingTop: spacing.md,
-    borderTopWidth: StyleSheet.hairlineWidth,
-    borderTopColor: colors.border,
+    ...ruledOff,
   },
 });
 

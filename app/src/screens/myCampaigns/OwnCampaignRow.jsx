@@ -10,7 +10,7 @@ import {
   StandingChip,
   StandingNotice,
 } from '../../components';
-import { colors, spacing } from '../../theme';
+import { ruledOff } from '../../theme';
 
 const OwnCampaignRow = ({ campaign }) => {
   const { t } = useTranslation();
@@ -37,11 +37,7 @@ const OwnCampaignRow = ({ campaign }) => {
 };
 
 const styles = StyleSheet.create({
-  balance: {
-    paddingTop: spacing.md,
-    borderTopWidth: StyleSheet.hairlineWidth,
-    borderTopColor: colors.border,
-  },
+  balance: ruledOff,
 });
 
 export default memo(OwnCampaignRow);

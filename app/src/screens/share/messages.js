@@ -1,5 +1,6 @@
 import { formatTzs } from '#core/money.js';
 import i18n from '../../i18n';
+import { titleOf } from '../../utils/campaignTitle';
 import { formatDateTime } from '../../utils/dates';
 
 // WhatsApp has no way to escape its formatting marks, so look-alikes stand in for them.
@@ -9,8 +10,7 @@ const plain = text => text.replace(/[*_~`]/g, mark => LOOK_ALIKES[mark]);
 
 const bold = text => `*${text}*`;
 
-const headingOf = ({ title, code }) =>
-  bold(plain(title ?? i18n.t('common.campaignByCode', { code })));
+const headingOf = campaign => bold(plain(titleOf(campaign)));
 
 const paragraphs = (...groups) =>
   groups.map(lines => lines.filter(Boolean).join('\n')).join('\n\n');

@@ -15,7 +15,7 @@ import {
   Text,
 } from '../../components';
 import { recheckPayment } from '../../services/staffService';
-import { colors, spacing } from '../../theme';
+import { ruledOff, spacing } from '../../theme';
 import { formatDateTime } from '../../utils/dates';
 import walletLine from '../../utils/walletLine';
 
@@ -102,9 +102,7 @@ const styles = StyleSheet.create({
   top: { gap: spacing.xs },
   group: {
     gap: spacing.sm,
-    paddingTop: spacing.md,
-    borderTopWidth: StyleSheet.hairlineWidth,
-    borderTopColor: colors.border,
+    ...ruledOff,
   },
 });
 

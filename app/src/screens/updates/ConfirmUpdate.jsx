@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { ConfirmSheet, Fact, Money, Row, Text } from '../../components';
 import { previewUri } from '../../media';
 import { PDF } from '../../media/kinds';
-import { colors, spacing } from '../../theme';
+import { ruledOff, spacing } from '../../theme';
+import { totalSpent } from '../../utils/totalSpent';
 import FileThumb from './FileThumb';
-import { totalSpent } from './updateDraft';
 
 const Amounts = ({ files, receipts }) => {
   const { t } = useTranslation();
@@ -52,9 +52,7 @@ const styles = StyleSheet.create({
   amounts: { gap: spacing.md },
   words: { flex: 1 },
   total: {
-    paddingTop: spacing.md,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
+    ...ruledOff,
   },
 });
 

@@ -4,8 +4,8 @@ import { Image, StyleSheet, View } from 'react-native';
 import { Card, Fact, Money, Notice, Text, Touchable } from '../../components';
 import PhotoGrid from '../../media/PhotoGrid';
 import { spacing } from '../../theme';
+import { totalSpent } from '../../utils/totalSpent';
 import SpendingRow from './SpendingRow';
-import { totalSpent } from './updateDraft';
 
 // By the number of photos, so that the rows come out full.
 const GRIDS = {

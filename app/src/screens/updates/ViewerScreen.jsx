@@ -120,12 +120,14 @@ const ViewerScreen = ({ route, navigation }) => {
             label={t('updates.viewer.previous')}
             {...turnBy(-1)}
           />
-          <Text aria-live="polite" variant="label" color="white">
-            {t('updates.viewer.place', {
-              number: index + 1,
-              total: photos.length,
-            })}
-          </Text>
+          <View aria-live="polite">
+            <Text variant="label" color="white">
+              {t('updates.viewer.place', {
+                number: index + 1,
+                total: photos.length,
+              })}
+            </Text>
+          </View>
           <IconButton
             icon="chevron-right"
             label={t('updates.viewer.next')}

@@ -28,9 +28,6 @@ export const bodyOf = clean => ({
   })),
 });
 
-export const totalSpent = receipts =>
-  receipts.reduce((sum, { spentTzs = 0 }) => sum + spentTzs, 0);
-
 /** The server's refusal as sentences under the names of the inputs that they concern. */
 export const refusedInputs = ({ code, fields = {}, details }, { receipts }) => {
   if (code === 'receipt_duplicate') {

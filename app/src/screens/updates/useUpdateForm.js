@@ -1,15 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { errorMessage } from '../../api';
 import { showToast } from '../../components';
 import useForm from '../../hooks/useForm';
 import useOnline from '../../hooks/useOnline';
-import { useUploads } from '../../media';
-import { discardCopies } from '../../media/attachments';
+import { discardCopies, useUploads } from '../../media';
+import { totalSpent } from '../../utils/totalSpent';
 import { publishDraft, wasPublishedEarlier } from './publishDraft';
-import { bodyOf, inputName, rulesFor, totalSpent } from './updateDraft';
+import { bodyOf, inputName, rulesFor } from './updateDraft';
 
 /** The form over a saved draft. `notice` is the one thing, if any, that stands in its way. */
 const useUpdateForm = (campaignId, draft, totals) => {
@@ -56,10 +55,7 @@ const useUpdateForm = (campaignId, draft, totals) => {
     form,
     notice: text && { tone, text },
     canReview: isOnline && !unfinished && !isTooMuch,
-    review: () => {
-      Keyboard.dismiss();
-      setConfirming(form.validate());
-    },
+    review: () => setConfirming(form.validate()),
     confirmation: {
       files,
       receipts,

@@ -7,7 +7,7 @@ import {
   cancelWithdrawal,
   isOpenWithdrawal,
 } from '../../../services/withdrawalService';
-import { colors, spacing } from '../../../theme';
+import { ruledOff, spacing } from '../../../theme';
 import { formatDateTime } from '../../../utils/dates';
 import Button from '../../common/Button';
 import Card from '../../common/Card';
@@ -122,9 +122,7 @@ const WithdrawalSlip = ({ withdrawal }) => {
 const styles = StyleSheet.create({
   facts: {
     gap: spacing.xs,
-    paddingTop: spacing.md,
-    borderTopWidth: StyleSheet.hairlineWidth,
-    borderTopColor: colors.border,
+    ...ruledOff,
   },
 });
 
