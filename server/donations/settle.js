@@ -60,7 +60,8 @@ function startSettling(book) {
     failed: (donation, { reason }) => markFailed(donation, book.at, reason),
 
     succeeded(donation) {
-      if (!donationStates.allows(donation.status, 'succeeded')) return;
+      if (donation.seq || !donationStates.allows(donation.status, 'succeeded'))
+        return;
       const campaign = book.campaign(donation.campaignId);
       const isLate =
         !DONATION_IN_FLIGHT.includes(donation.status) ||

@@ -1,6 +1,13 @@
 import { acceptsDonations } from '../campaigns/index.js';
 import { now, secondsFromNow } from '../clock.js';
-import { insertRows, lockKeys, newId, updateRows, write } from '../db/index.js';
+import {
+  insertRows,
+  locked,
+  lockKeys,
+  newId,
+  updateRows,
+  write,
+} from '../db/index.js';
 import { errors, idempotencyConflict } from '../http/index.js';
 import {
   callLeaseS,
@@ -31,10 +38,7 @@ export function storeDonations({ db, settings }, requests, limits) {
         `payer:${payerPhone}`,
       ]),
     );
-    const known = indexBy(
-      await trx('donations').whereIn('idempotencyKey', every('idempotencyKey')),
-      'idempotencyKey',
-    );
+
     const campaigns = indexBy(
       await trx('campaigns')
         .whereIn('id', every('campaignId'))
@@ -51,6 +55,14 @@ export function storeDonations({ db, settings }, requests, limits) {
           'endDate',
         ),
       'id',
+    );
+    const known = indexBy(
+      await locked(
+        trx('donations')
+          .whereIn('idempotencyKey', every('idempotencyKey'))
+          .orderBy('serial'),
+      ),
+      'idempotencyKey',
     );
     // An account deleted since its request was admitted must not get a number stored again.
     const goneIds = await trx('users')

@@ -2,11 +2,11 @@ import { STATUS_CODES } from 'node:http';
 import { WebSocketServer } from 'ws';
 import { listenForChanges } from '../db/index.js';
 import { Room } from './room.js';
+import { createSeats } from './seats.js';
 import { createCampaignReader } from './state.js';
 
 const PATH = /^\/live\/campaigns\/([\w-]{1,100})\/?(\?|$)/;
 const HEARTBEAT_MS = 25_000;
-const MOST_SOCKETS = 50_000;
 
 function refuse(socket, status) {
   const response = `HTTP/1.1 ${status} ${STATUS_CODES[status]}\r\nConnection: close\r\nContent-Length: 0\r\n\r\n`;
@@ -28,17 +28,15 @@ export function startLive(server, services) {
     readCampaign: createCampaignReader(db),
     close: (id, room) => rooms.get(id) === room && rooms.delete(id),
   };
-  let socketCount = 0;
+  const seats = createSeats(services.settings);
   let isStopped = false;
 
-  const countClosed = () => (socketCount -= 1);
   const refreshAll = () => rooms.forEach(room => room.refresh());
 
   server.on('upgrade', (req, socket, head) => {
-    socketCount += 1;
-    socket.on('close', countClosed).on('error', socket.destroy);
+    socket.on('error', socket.destroy);
     const id = PATH.exec(req.url)?.[1];
-    if (!id || isStopped || socketCount > MOST_SOCKETS) {
+    if (!id || isStopped || !seats.take(req)) {
       refuse(socket, id ? 503 : 404);
       return;
     }
@@ -61,7 +59,7 @@ export function startLive(server, services) {
   }, HEARTBEAT_MS);
 
   return {
-    socketCount: () => socketCount,
+    socketCount: seats.taken,
     async stop() {
       isStopped = true;
       clearInterval(heartbeat);

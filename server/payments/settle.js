@@ -1,5 +1,10 @@
 import { availableTzsOf } from '#core/ledger/totals.js';
-import { createBatcher, locked, write } from '../db/index.js';
+import {
+  createBatcher,
+  isUniqueViolation,
+  locked,
+  write,
+} from '../db/index.js';
 import { withBook } from '../ledger/index.js';
 import { perServer } from '../perServer.js';
 import { exceptionAbout, openExceptions } from './exceptions.js';
@@ -101,7 +106,13 @@ const settleTogether = (db, payments) =>
   );
 
 const queueOf = perServer(({ db }) =>
-  createBatcher(payments => settleTogether(db, payments)),
+  createBatcher(payments =>
+    settleTogether(db, payments).catch(error => {
+      // Another process has just booked one of these providerRefs. A second try sees that.
+      if (!isUniqueViolation(error)) throw error;
+      return settleTogether(db, payments);
+    }),
+  ),
 );
 
 /**

@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
+import { Socket } from 'node:net';
 import { test } from 'node:test';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { WebSocket, WebSocketServer } from 'ws';
+import { createSeats } from '../../../server/live/seats.js';
 import { Watcher } from '../../../server/live/watcher.js';
 
 async function connect(context, clientOptions) {
@@ -58,4 +60,22 @@ test('a socket that floods the server is dropped', async context => {
   const { client } = await connect(context);
   for (let sent = 0; sent < 100; sent += 1) client.send('?');
   assert.deepEqual((await once(client, 'close'))[0], 1006);
+});
+
+test('one address can hold half of the seats, and gets each back when its socket closes', () => {
+  const seats = createSeats({ TRUST_PROXY: 1 }, 4);
+  const requests = ['a', 'a', 'a', 'b', 'c', 'd'].map(client => ({
+    headers: { 'x-forwarded-for': client },
+    socket: new Socket(),
+  }));
+  assert.deepEqual(requests.map(seats.take), [
+    true,
+    true,
+    false,
+    true,
+    true,
+    false,
+  ]);
+  requests[0].socket.emit('close');
+  assert.equal(seats.take(requests[2]), true);
 });
