@@ -2,6 +2,25 @@ const reactNative = require('@react-native/eslint-config/flat');
 
 const onPhones = { message: 'A browser has this, and Hermes does not.' };
 
+const forbidImports = (files, ignores, regex) => ({
+  files,
+  ignores,
+  rules: {
+    'no-restricted-imports': [
+      'error',
+      {
+        patterns: [
+          {
+            regex,
+            message:
+              'What features share lives in components/shared, hooks or utils.',
+          },
+        ],
+      },
+    ],
+  },
+});
+
 module.exports = [
   // Its Flow and TypeScript parts, which bring their own parsers, have nothing to read here.
   ...reactNative.filter(part => !part.languageOptions?.parser),
@@ -25,6 +44,13 @@ module.exports = [
       ],
     },
   },
+  forbidImports(['src/**'], ['src/routes/**'], '/(screens|__tests__)/'),
+  // A feature may show another's tab, and nothing else of its screens.
+  forbidImports(
+    ['src/screens/**'],
+    [],
+    '^\\.\\./\\w+/(?!use\\w+Tab$)|/__tests__/',
+  ),
   {
     files: ['__tests__/**'],
     languageOptions: { globals: require('globals').jest },

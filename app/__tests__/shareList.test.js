@@ -1,8 +1,8 @@
 import { LIMITS } from '#core/limits.js';
 import { api, queryClient } from '../src/api';
 import { setLanguage } from '../src/i18n';
-import { listMessage } from '../src/screens/share/messages';
 import { contributionsQuery } from '../src/services/shareService';
+import { listMessage } from '../src/utils/shareMessages';
 
 const WHATSAPP_CHARACTERS = 65_536;
 

@@ -16,6 +16,7 @@ export { default as Mark } from './common/Mark';
 export { default as Money } from './common/Money';
 export { ErrorNotice, Notice, OfflineNotice } from './common/Notice';
 export { default as PagedList } from './common/PagedList';
+export { default as PhotoGrid } from './common/PhotoGrid';
 export { default as Pills } from './common/Pills';
 export { default as ProgressBar } from './common/ProgressBar';
 export { default as Row } from './common/Row';
@@ -54,15 +55,24 @@ export { default as CampaignStrip } from './shared/CampaignStrip';
 export { default as CategoryFilter } from './shared/CategoryFilter';
 export { default as FeedRow } from './shared/FeedRow';
 export { default as LiveDot } from './shared/LiveDot';
+export { default as MoneyBar } from './shared/MoneyBar';
+export { default as MoneyPicture } from './shared/MoneyPicture';
 export { default as OrgBadge } from './shared/OrgBadge';
 export { default as RegionAndDonors } from './shared/RegionAndDonors';
+export { default as ShareSheet } from './shared/ShareSheet';
 export { StandingChip, StandingNotice } from './shared/Standing';
-export { default as StatusNotice } from './shared/StatusNotice';
 export { default as Story } from './shared/Story';
 export { default as SubmitBar } from './shared/SubmitBar';
 export { default as NameAndRegion } from './shared/account/NameAndRegion';
 export { default as ResendButton } from './shared/account/ResendButton';
 export { default as SupportContact } from './shared/account/SupportContact';
+export { default as FileThumb } from './shared/receipts/FileThumb';
+export { default as PostedUpdate } from './shared/receipts/PostedUpdate';
+export { default as ReceiptCard } from './shared/receipts/ReceiptCard';
+export {
+  SpentAmount,
+  default as SpendingRow,
+} from './shared/receipts/SpendingRow';
 export { default as AddWalletButton } from './shared/wallets/AddWalletButton';
 export { default as Destination } from './shared/wallets/Destination';
 export { default as WalletPicker } from './shared/wallets/WalletPicker';

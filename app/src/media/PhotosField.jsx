@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Field } from '../components';
+import { Field, PhotoGrid } from '../components';
 import { spacing } from '../theme';
 import FileSources from './FileSources';
-import PhotoGrid from './PhotoGrid';
 import PhotoTile from './PhotoTile';
 import { UploadFailure } from './UploadState';
 import useAttachments from './useAttachments';

@@ -2,10 +2,9 @@ import { useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Gradient, IconButton, Row, Text } from '../../components';
+import { Gradient, IconButton, Row, ShareSheet, Text } from '../../components';
 import { isPublic } from '../../services/campaignService';
 import { spacing } from '../../theme';
-import ShareSheet from '../share/ShareSheet';
 
 /** Floats over the photo, and takes a ground once it is given the title. */
 const CampaignBar = ({ campaign, title }) => {

@@ -1,13 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  PagedList,
-  Screen,
-  SegmentedTabs,
-  StatusNotice,
-  Story,
-} from '../../components';
+import { PagedList, Screen, SegmentedTabs, Story } from '../../components';
 import { useLiveCampaign } from '../../live';
 import { stateOf } from '../../services/campaignService';
 import { titleOf } from '../../utils/campaignTitle';
@@ -19,6 +13,7 @@ import DonateBar from './DonateBar';
 import LiveFeed from './LiveFeed';
 import OwnerActions from './OwnerActions';
 import RaisedSoFar from './RaisedSoFar';
+import StatusNotice from './StatusNotice';
 
 const TABS = ['story', 'donations', 'updates', 'ledger'];
 

@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { wasApproved } from '#core/campaigns.js';
 import { Loading, Screen, Unloaded } from '../../components';
+import { useCampaignDraft } from '../../hooks/useCampaignDraft';
 import { useCampaign } from '../../live';
 import { discardCopies } from '../../media';
-import { useCampaignDraft } from './campaignDraft';
 import CampaignSteps from './CampaignSteps';
 
 const CampaignEditor = ({ campaign }) => {

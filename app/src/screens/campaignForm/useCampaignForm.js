@@ -1,6 +1,7 @@
 import { v4 as newKey } from 'uuid';
 import { campaignRules } from '#core/campaigns.js';
 import { campaignStates } from '#core/states.js';
+import { fieldsOf } from '../../hooks/useCampaignDraft';
 import useForm from '../../hooks/useForm';
 import { keysOf, useUploads } from '../../media';
 import {
@@ -8,7 +9,6 @@ import {
   editCampaign,
   moveCampaign,
 } from '../../services/fundraisingService';
-import { fieldsOf } from './campaignDraft';
 
 const consent = isGiven =>
   isGiven ? { value: true } : { problem: { code: 'required' } };

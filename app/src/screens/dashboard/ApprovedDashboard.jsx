@@ -8,11 +8,11 @@ import {
   PagedList,
   Screen,
   SegmentedTabs,
+  ShareSheet,
   WithdrawalSlip,
 } from '../../components';
 import useWithdrawals from '../../hooks/useWithdrawals';
 import { campaignDonationsQuery } from '../../services/campaignService';
-import ShareSheet from '../share/ShareSheet';
 import DashboardActions from './DashboardActions';
 import DashboardHeading from './DashboardHeading';
 import LiveBalance from './LiveBalance';

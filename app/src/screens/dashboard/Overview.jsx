@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { isEditable } from '#core/campaigns.js';
+import { MoneyPicture } from '../../components';
 import { spacing } from '../../theme';
-import MoneyPicture from '../ledger/MoneyPicture';
 import DailyChart from './DailyChart';
 import GoalCard from './GoalCard';
 import ManageCampaign from './ManageCampaign';

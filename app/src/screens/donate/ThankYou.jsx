@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, IconRow, Screen } from '../../components';
-import ReceiptCard from '../receipt/ReceiptCard';
+import { Button, Card, IconRow, ReceiptCard, Screen } from '../../components';
 import Outcome from './Outcome';
 
 const ThankYou = ({ donation }) => {

@@ -2,8 +2,8 @@ import { sha256 as digest } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { checkLedger } from '#core/ledger/check.js';
 import { readLedger } from '../../services/ledgerService';
+import { ownReceipts } from '../../store/ownReceipts';
 import { userStorage } from '../../store/userStorage';
-import { ownReceipts } from './ownReceipts';
 
 const FETCHED_AT_ONCE = 500;
 // Few enough for a cheap phone to hash between two redraws.

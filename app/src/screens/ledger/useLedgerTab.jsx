@@ -1,15 +1,13 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pills, Section } from '../../components';
+import { MoneyPicture, Pills, Section, SpendingRow } from '../../components';
 import { entriesQuery } from '../../services/ledgerService';
 import { receiptsQuery } from '../../services/updateService';
 import { spacing } from '../../theme';
-import SpendingRow from '../updates/SpendingRow';
 import Downloads from './Downloads';
 import EntryRow from './EntryRow';
 import LedgerCheck from './LedgerCheck';
-import MoneyPicture from './MoneyPicture';
 
 const ROWS = {
   entries: {

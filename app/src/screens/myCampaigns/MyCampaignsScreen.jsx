@@ -1,10 +1,10 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Button, OfflineNotice, PagedList, Screen } from '../../components';
+import { useUnsentDraft } from '../../hooks/useCampaignDraft';
 import useOnline from '../../hooks/useOnline';
 import useRefreshOnFocus from '../../hooks/useRefreshOnFocus';
 import { ownCampaignsQuery } from '../../services/fundraisingService';
-import { useUnsentDraft } from '../campaignForm/campaignDraft';
 import DraftCard from './DraftCard';
 import OwnCampaignRow from './OwnCampaignRow';
 

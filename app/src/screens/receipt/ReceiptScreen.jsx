@@ -6,6 +6,7 @@ import {
   IconRow,
   Loaded,
   Notice,
+  ReceiptCard,
   Screen,
   showError,
   Text,
@@ -15,7 +16,6 @@ import DocumentButtons from '../../media/DocumentButtons';
 import { donationQuery } from '../../services/donationService';
 import { donorReceiptPdf } from '../../services/updateService';
 import NothingCredited from './NothingCredited';
-import ReceiptCard from './ReceiptCard';
 
 const Receipt = ({ donation, navigation }) => {
   const { t } = useTranslation();

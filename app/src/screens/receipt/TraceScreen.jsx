@@ -8,17 +8,17 @@ import {
   Card,
   Loaded,
   Money,
+  MoneyBar,
   Notice,
   Screen,
   Section,
+  SpendingRow,
   Text,
 } from '../../components';
 import useRefreshOnFocus from '../../hooks/useRefreshOnFocus';
 import { donationQuery } from '../../services/donationService';
 import { traceQuery } from '../../services/updateService';
 import { formatDate } from '../../utils/dates';
-import MoneyBar from '../ledger/MoneyBar';
-import SpendingRow from '../updates/SpendingRow';
 import NothingCredited from './NothingCredited';
 
 const Shares = ({ title, about, shares }) =>

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../components';
-import UpdateCard from '../updates/UpdateCard';
+import { Notice, PostedUpdate } from '../../components';
 import CampaignCase from './CampaignCase';
 import CampaignLink from './CampaignLink';
 import OrgCase from './OrgCase';
@@ -31,7 +30,7 @@ const ReportCase = ({
       )}
       {targetType === 'org' && <OrgCase item={target} />}
       {targetType === 'campaign' && <CampaignCase item={target} />}
-      {targetType === 'update' && <UpdateCard update={target} />}
+      {targetType === 'update' && <PostedUpdate update={target} />}
       {targetType !== 'org' && (
         <CampaignLink campaign={target.campaign ?? target} tab="updates" />
       )}

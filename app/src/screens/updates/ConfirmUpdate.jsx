@@ -1,11 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ConfirmSheet, Fact, Money, Row, Text } from '../../components';
+import {
+  ConfirmSheet,
+  Fact,
+  FileThumb,
+  Money,
+  Row,
+  Text,
+} from '../../components';
 import { previewUri } from '../../media';
 import { PDF } from '../../media/kinds';
 import { ruledOff, spacing } from '../../theme';
 import { totalSpent } from '../../utils/totalSpent';
-import FileThumb from './FileThumb';
 
 const Amounts = ({ files, receipts }) => {
   const { t } = useTranslation();

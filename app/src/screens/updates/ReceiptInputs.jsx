@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import {
   AmountField,
   Card,
+  FileThumb,
   IconButton,
   Notice,
   Row,
@@ -15,7 +16,6 @@ import { previewUri } from '../../media';
 import { formatBytes, PDF } from '../../media/kinds';
 import { UploadFailure, UploadProgress } from '../../media/UploadState';
 import { spacing } from '../../theme';
-import FileThumb from './FileThumb';
 import { inputName } from './updateDraft';
 
 const Preview = ({ file, title }) => {

@@ -11,6 +11,7 @@ import {
   Notice,
   Screen,
   showError,
+  SpentAmount,
   Text,
 } from '../../components';
 import { receiptQuery } from '../../services/updateService';
@@ -18,7 +19,6 @@ import { spacing } from '../../theme';
 import { formatDate, formatDateTime } from '../../utils/dates';
 import Picture from './Picture';
 import SpendingActions from './SpendingActions';
-import { SpentAmount } from './SpendingRow';
 
 const Standing = ({ receipt }) => {
   const { t } = useTranslation();

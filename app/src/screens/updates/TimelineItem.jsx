@@ -2,10 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { IconButton, Row, Text } from '../../components';
+import { IconButton, PostedUpdate, Row, Text } from '../../components';
 import { colors, radius, sizes, spacing } from '../../theme';
 import { formatDateTime } from '../../utils/dates';
-import UpdateCard from './UpdateCard';
 
 const DOT = 12;
 
@@ -34,7 +33,7 @@ const TimelineItem = ({ update, isNewest, canReport }) => {
           />
         )}
       </Row>
-      <UpdateCard update={update} />
+      <PostedUpdate update={update} />
     </View>
   );
 };

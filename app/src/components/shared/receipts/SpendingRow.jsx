@@ -2,17 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  Card,
-  Icon,
-  Money,
-  Row,
-  StatusChip,
-  Text,
-  Touchable,
-} from '../../components';
-import { colors, radius, spacing } from '../../theme';
-import { formatDate } from '../../utils/dates';
+import { colors, radius, spacing } from '../../../theme';
+import { formatDate } from '../../../utils/dates';
+import Card from '../../common/Card';
+import Icon from '../../common/Icon';
+import Money from '../../common/Money';
+import Row from '../../common/Row';
+import StatusChip from '../../common/StatusChip';
+import Text from '../../common/Text';
+import Touchable from '../../common/Touchable';
 import FileThumb from './FileThumb';
 
 export const SpentAmount = ({ receipt: { spentTzs, voided }, variant }) => (

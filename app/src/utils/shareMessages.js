@@ -1,7 +1,7 @@
 import { formatTzs } from '#core/money.js';
-import i18n from '../../i18n';
-import { titleOf } from '../../utils/campaignTitle';
-import { formatDateTime } from '../../utils/dates';
+import i18n from '../i18n';
+import { titleOf } from './campaignTitle';
+import { formatDateTime } from './dates';
 
 // WhatsApp has no way to escape its formatting marks, so look-alikes stand in for them.
 const LOOK_ALIKES = { '*': '∗', _: '＿', '~': '∼', '`': 'ˋ' };

@@ -1,10 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
-import { Card, Fact, Money, Notice, Text, Touchable } from '../../components';
-import PhotoGrid from '../../media/PhotoGrid';
-import { spacing } from '../../theme';
-import { totalSpent } from '../../utils/totalSpent';
+import { spacing } from '../../../theme';
+import { totalSpent } from '../../../utils/totalSpent';
+import Card from '../../common/Card';
+import Fact from '../../common/Fact';
+import Money from '../../common/Money';
+import { Notice } from '../../common/Notice';
+import PhotoGrid from '../../common/PhotoGrid';
+import Text from '../../common/Text';
+import Touchable from '../../common/Touchable';
 import SpendingRow from './SpendingRow';
 
 // By the number of photos, so that the rows come out full.
@@ -38,7 +43,7 @@ const Photos = ({ photos }) => {
   );
 };
 
-const UpdateCard = ({ update: { text, photos, receipts, hidden } }) => {
+const PostedUpdate = ({ update: { text, photos, receipts, hidden } }) => {
   const { t } = useTranslation();
   const counted = receipts.filter(({ voided }) => !voided);
   return (
@@ -71,4 +76,4 @@ const styles = StyleSheet.create({
   receipts: { gap: spacing.sm },
 });
 
-export default UpdateCard;
+export default PostedUpdate;

@@ -3,18 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import { NETWORKS } from '#core/networks.js';
-import {
-  Banner,
-  Fact,
-  Mark,
-  Money,
-  Row,
-  StatusChip,
-  Text,
-} from '../../components';
-import { colors, radius, spacing } from '../../theme';
-import { formatDateTime } from '../../utils/dates';
-import { rememberReceipt } from '../ledger/ownReceipts';
+import { rememberReceipt } from '../../../store/ownReceipts';
+import { colors, radius, spacing } from '../../../theme';
+import { formatDateTime } from '../../../utils/dates';
+import Banner from '../../common/Banner';
+import Fact from '../../common/Fact';
+import Mark from '../../common/Mark';
+import Money from '../../common/Money';
+import Row from '../../common/Row';
+import StatusChip from '../../common/StatusChip';
+import Text from '../../common/Text';
 import QrCode from './QrCode';
 
 const QR_SIZE = 123;

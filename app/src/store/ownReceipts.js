@@ -1,5 +1,5 @@
-import { readOwnDonationsTo } from '../../services/ledgerService';
-import { userStorage } from '../../store/userStorage';
+import { readOwnDonationsTo } from '../services/ledgerService';
+import { userStorage } from './userStorage';
 
 const nameFor = campaignId => `receipts-seen:${campaignId}`;
 

@@ -3,18 +3,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Share from 'react-native-share';
-import {
-  Button,
-  ErrorNotice,
-  RadioCards,
-  Sheet,
-  Text,
-  Unloaded,
-} from '../../components';
 import { useCampaignTotals } from '../../live';
 import { contributionsQuery } from '../../services/shareService';
 import { fonts, radius, spacing, tones } from '../../theme';
-import { linkMessage, listMessage } from './messages';
+import { linkMessage, listMessage } from '../../utils/shareMessages';
+import Button from '../common/Button';
+import { ErrorNotice } from '../common/Notice';
+import Sheet from '../common/Sheet';
+import { Unloaded } from '../common/States';
+import Text from '../common/Text';
+import RadioCards from '../forms/RadioCards';
 
 /** The message as a chat will show it, with what is between stars in bold. */
 const Preview = ({ message }) => (

@@ -1,6 +1,6 @@
 import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radius } from '../theme';
+import { colors, radius } from '../../theme';
 
 const GUTTER = 3;
 

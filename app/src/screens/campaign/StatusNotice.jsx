@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { Notice } from '../../components';
 import { STATE_LOOKS } from '../../constants/campaignStates';
 import { stateOf } from '../../services/campaignService';
-import { Notice } from '../common/Notice';
 
 const StatusNotice = ({ campaign }) => {
   const { t } = useTranslation();

@@ -2,10 +2,10 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 import { LOCKED_FIELDS, wasApproved } from '#core/campaigns.js';
 import { campaignFields } from '#core/fields.js';
-import useDraft from '../../hooks/useDraft';
-import { uploadedPhotos } from '../../media';
-import { useUser } from '../../store/session';
-import { userStorage } from '../../store/userStorage';
+import { uploadedPhotos } from '../media';
+import { useUser } from '../store/session';
+import { userStorage } from '../store/userStorage';
+import useDraft from './useDraft';
 
 const FIELDS = Object.keys(campaignFields);
 

@@ -2,10 +2,15 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { moneyPartsOf, TOTAL_HINTS, TOTAL_WORDS } from '#core/ledger/words.js';
-import { Card, Money, Notice, Row, Section, Text } from '../../components';
 import { useLanguage } from '../../i18n';
 import { useCampaignTotals } from '../../live';
 import { colors, radius, ruledOff, spacing } from '../../theme';
+import Card from '../common/Card';
+import Money from '../common/Money';
+import { Notice } from '../common/Notice';
+import Row from '../common/Row';
+import Section from '../common/Section';
+import Text from '../common/Text';
 import MoneyBar from './MoneyBar';
 
 const MoneyLine = ({ testID, label, hint, amountTzs }) => (

@@ -2,7 +2,7 @@ import qrcode from 'qrcode-generator';
 import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { colors } from '../../theme';
+import { colors } from '../../../theme';
 
 /** Give it a white ground with a margin, which scanners need. */
 const QrCode = ({ text, size, label }) => {

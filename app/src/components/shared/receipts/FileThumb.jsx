@@ -1,6 +1,6 @@
 import { Image, StyleSheet, View } from 'react-native';
-import { Icon } from '../../components';
-import { radius, tones } from '../../theme';
+import { radius, tones } from '../../../theme';
+import Icon from '../../common/Icon';
 
 /** A receipt's file in small: its picture, or a sign for a PDF or for one that was taken down. */
 const FileThumb = ({ uri, takenDown }) => (
