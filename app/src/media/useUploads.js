@@ -13,6 +13,16 @@ import {
 const outcomeIn = transfer =>
   transfer?.progress === undefined ? transfer : undefined;
 
+// In tenths, for the same reason.
+const percentDone = (attachments, transfers) => {
+  const done = attachments.reduce(
+    (sum, each) =>
+      sum + (isUploaded(each) ? 1 : (transfers[each.id]?.progress ?? 0)),
+    0,
+  );
+  return Math.min(90, 10 * Math.floor((10 * done) / (attachments.length || 1)));
+};
+
 /**
  * Uploads a form's attachments and writes their keys into its value. Call it where the form
  * lives. Until `isReady`, `problem` says why the form cannot be sent.
@@ -24,6 +34,7 @@ const useUploads = (attachments, onChange) => {
   const outcomes = useTransfers(
     useShallow(all => attachments.map(({ id }) => outcomeIn(all[id]))),
   );
+  const percent = useTransfers(all => percentDone(attachments, all));
 
   useEffect(() => {
     if (isOnline) attachments.forEach(ensureUpload);
@@ -45,7 +56,9 @@ const useUploads = (attachments, onChange) => {
   const hasFailed = outcomes.some(outcome => outcome?.error);
   return {
     isReady: false,
-    problem: hasFailed ? t('media.wait.failed') : t('media.wait.uploading'),
+    problem: hasFailed
+      ? t('media.wait.failed')
+      : t('media.wait.uploading', { percent }),
   };
 };
 

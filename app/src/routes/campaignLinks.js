@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { Linking } from 'react-native';
 import { create } from 'zustand';
+import { recordQuery } from '../api';
 
 const CAMPAIGN_LINK = /\/c\/([a-z0-9]+)\/?(?:[?#]|$)/i;
 
@@ -18,6 +20,15 @@ export const listenForCampaignLinks = () => {
   Linking.getInitialURL().then(hold);
   const subscription = Linking.addEventListener('url', ({ url }) => hold(url));
   return () => subscription.remove();
+};
+
+/** The campaign whose link waits for sign-in, once it has loaded. */
+export const useLinkedCampaign = () => {
+  const code = useWaitingLink(link => link.code);
+  return useQuery({
+    ...recordQuery(`/campaigns/by-code/${code}`),
+    enabled: Boolean(code),
+  }).data;
 };
 
 export const useOpenCampaignLink = () => {

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Icon, Row, Text } from '../../components';
+import { CampaignStrip, Icon, Row, Text } from '../../components';
 import useKeyboardOpen from '../../hooks/useKeyboardOpen';
+import { useLinkedCampaign } from '../../routes/campaignLinks';
 import { spacing } from '../../theme';
 import LanguageSwitch from './LanguageSwitch';
 import Wordmark from './Wordmark';
@@ -21,6 +22,7 @@ const WelcomeTop = () => {
   const { t } = useTranslation();
   const { height, fontScale } = useWindowDimensions();
   const isTyping = useKeyboardOpen();
+  const campaign = useLinkedCampaign();
   const minHeight = isTyping ? 0 : height - FORM_HEIGHT * fontScale;
 
   return (
@@ -34,7 +36,14 @@ const WelcomeTop = () => {
           <Text variant="display" color="white" style={styles.motto}>
             {t('auth.welcome.motto')}
           </Text>
-          {minHeight >= PROMISES_FROM &&
+          {campaign && (
+            <>
+              <Text color="white">{t('auth.welcome.linked')}</Text>
+              <CampaignStrip campaign={campaign} />
+            </>
+          )}
+          {!campaign &&
+            minHeight >= PROMISES_FROM &&
             Object.entries(PROMISES).map(([icon, promise]) => (
               <Row key={icon} gap={spacing.md}>
                 <Icon name={icon} color="coin" />

@@ -13,7 +13,8 @@ import { userStorage } from '../../store/userStorage';
  * @property {boolean} [isSetAside] the donor is back at the form, which warns of this attempt
  */
 
-const RESUMED_FOR_MS = 30 * MINUTE_MS;
+// As long as a prompt lasts.
+const RESUMED_FOR_MS = 10 * MINUTE_MS;
 
 const nameOf = campaignId => `donating:${campaignId}`;
 
