@@ -71,6 +71,6 @@ test('a very long list fits one WhatsApp message, and accounts for what it leave
   expect(list.length).toBeLessThan(WHATSAPP_CHARACTERS);
   expect(list).toContain('The latest 500:\n1. ');
   expect(list).toContain(
-    'Earlier contributions: TSh 600,000,000\n*Total: TSh 3,100,000,000*',
+    'Earlier donations: TSh 600,000,000\n*Total: TSh 3,100,000,000*',
   );
 });

@@ -286,7 +286,10 @@ test('a missing, unclear or excessive amount and a repeated file are each named,
   await type(page, AMOUNT, '6.000');
   await see(page, 'The separator could mean thousands or cents.');
   await type(page, AMOUNT, '10,001');
-  await see(page, 'Only TSh 10,000 of what was raised is left to account for.');
+  await see(
+    page,
+    'Only TSh 10,000 of what was collected is left to account for.',
+  );
   await seeDisabled(page, 'Review and publish');
   await type(page, AMOUNT, '6,000');
 

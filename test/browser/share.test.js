@@ -29,14 +29,14 @@ test('the list is numbered from the first donation, and names no anonymous donor
 
   for (const person of [owner, shy, await bayana.signInStaff()]) {
     const page = await openShare(t, person, campaign);
-    await tap(page, /^The list of contributions/, 'radio');
+    await tap(page, /^The list of donations/, 'radio');
     await see(page, '2. Anonymous – TSh 20,000');
     await tap(page, 'Share the list');
     const [title, time, ...lines] = (await nextShare(page)).message
       .replaceAll('\u00a0', ' ')
       .split('\n');
     assert.equal(title, `*${campaign.title}*`);
-    assert.match(time, /^Contributions up to \d+ \w+ \d{4}, \d\d:\d\d$/);
+    assert.match(time, /^Donations up to \d+ \w+ \d{4}, \d\d:\d\d$/);
     assert.deepEqual(lines, [
       '',
       '1. Test Donor – TSh 50,000',
@@ -58,7 +58,7 @@ test('a stranger shares an ended campaign by its link alone, which invites no do
   await ok(owner.post(`/campaigns/${campaign.id}/close`));
   const page = await openShare(t, await bayana.signIn(), campaign);
   await see(page, campaign.shareUrl);
-  assert.equal(await page.getByText('The list of contributions').count(), 0);
+  assert.equal(await page.getByText('The list of donations').count(), 0);
   await tap(page, 'Share the link');
   assert.equal(
     (await nextShare(page)).message,

@@ -8,7 +8,13 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Share from 'react-native-share';
-import { Button, ErrorNotice, Notice, OfflineNotice, Row } from '../components';
+import {
+  Button,
+  ButtonRow,
+  ErrorNotice,
+  Notice,
+  OfflineNotice,
+} from '../components';
 import useOnline from '../hooks/useOnline';
 import { downloadTo } from '../services/mediaService';
 import { onSignOut } from '../store/session';
@@ -67,7 +73,7 @@ const DocumentButtons = ({ file, format, disabled }) => {
           {t('media.document.saved')}
         </Notice>
       )}
-      <Row>
+      <ButtonRow>
         <Button
           variant="secondary"
           icon="tray-arrow-down"
@@ -79,13 +85,13 @@ const DocumentButtons = ({ file, format, disabled }) => {
           label={t('media.document.share', { format })}
           {...buttonFor(share)}
         />
-      </Row>
+      </ButtonRow>
     </>
   );
 };
 
 const styles = StyleSheet.create({
-  button: { flex: 1, alignSelf: 'stretch', paddingHorizontal: spacing.sm },
+  button: { paddingHorizontal: spacing.sm },
 });
 
 export default DocumentButtons;
