@@ -29,7 +29,7 @@ export { default as StatusChip } from './common/StatusChip';
 export { default as Text } from './common/Text';
 export { default as TitleBar } from './common/TitleBar';
 export { default as Touchable } from './common/Touchable';
-export { Toasts, showError, showToast } from './common/toasts';
+export { Toasts, hideToast, showError, showToast } from './common/toasts';
 export { default as AmountField } from './forms/AmountField';
 export { default as CategoryField } from './forms/CategoryField';
 export { default as Checkbox } from './forms/Checkbox';

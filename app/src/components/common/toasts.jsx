@@ -25,6 +25,8 @@ export const showToast = (text, tone = 'success') => {
   AccessibilityInfo.announceForAccessibility(text);
 };
 
+export const hideToast = () => Toast.hide();
+
 export const showError = error => showToast(errorMessage(error), 'danger');
 
 export const Toasts = () => {

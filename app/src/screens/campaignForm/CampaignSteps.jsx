@@ -40,10 +40,7 @@ const CampaignSteps = ({ campaign, draft, onSaved, onDiscard }) => {
   const [wasRestored] = useState(Object.keys(draft.changes).length > 0);
   const Step = STEP_PARTS[step];
   const goBack = previous && (() => goTo(previous));
-  const goOn = () =>
-    form.validate(STEP_FIELDS[step])
-      ? goTo(next)
-      : showToast(t('campaignForm.checkFields'), 'danger');
+  const goOn = () => form.validate(STEP_FIELDS[step]) && goTo(next);
 
   const send = form.submit(async clean => {
     await save(clean).catch(error => {

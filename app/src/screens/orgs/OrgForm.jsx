@@ -62,11 +62,7 @@ const OrgForm = ({ org }) => {
           uploads={uploads}
           goesToReview={goesToReview}
           offlineText={t('orgs.form.offline')}
-          onPress={() =>
-            form.validate()
-              ? send()
-              : showToast(t('campaignForm.checkFields'), 'danger')
-          }
+          onPress={send}
         />
       }
     >

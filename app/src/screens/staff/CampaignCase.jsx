@@ -49,7 +49,7 @@ const CampaignCase = ({ item: campaign }) => {
           value={regionName(campaign.region, i18n.language)}
         />
       </Card>
-      <Story campaign={campaign} />
+      <Story campaign={{ ...campaign, ownerName: null }} />
       <Person title={t('campaign.organiser')} person={campaign.owner} />
       {wallet?.phone ? (
         <Section title={t('staff.paidTo')}>

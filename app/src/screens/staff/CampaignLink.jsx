@@ -9,8 +9,8 @@ const CampaignLink = ({ campaign: { id, code, title }, tab }) => {
     <Card flush>
       <IconRow
         icon="bullhorn-outline"
-        title={title}
-        subtitle={t('common.campaignByCode', { code })}
+        title={t('common.campaignByCode', { code })}
+        subtitle={title}
         onPress={() => navigation.navigate('Campaign', { campaignId: id, tab })}
       />
     </Card>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { formatPhone } from '#core/phones.js';
-import { Card, Fact, Section } from '../../components';
+import { Avatar, Card, Fact, Row, Section, Text } from '../../components';
+import { spacing } from '../../theme';
 import { formatDate } from '../../utils/dates';
 
 const Person = ({ title, person: { displayName, phone, createdAt } }) => {
@@ -8,10 +9,12 @@ const Person = ({ title, person: { displayName, phone, createdAt } }) => {
   return (
     <Section title={title}>
       <Card>
-        <Fact
-          label={t('staff.name')}
-          value={displayName ?? t('staff.noName')}
-        />
+        <Row gap={spacing.md}>
+          <Avatar name={displayName} size={36} />
+          <Text selectable variant="subheading">
+            {displayName ?? t('staff.noName')}
+          </Text>
+        </Row>
         {phone ? (
           <Fact label={t('common.phone')} value={formatPhone(phone)} />
         ) : null}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   Card,
+  hideToast,
   Icon,
   IconBadge,
   PagedList,
@@ -22,11 +23,13 @@ const WaitingItem = memo(({ type, item }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [title, subtitle] = QUEUES[type].summarise(item, t);
+  const open = () => {
+    // News of the last decision would cover this item's warnings, and seem to be about it.
+    hideToast();
+    navigation.navigate('StaffReview', { type, item });
+  };
   return (
-    <Card
-      style={styles.row}
-      onPress={() => navigation.navigate('StaffReview', { type, item })}
-    >
+    <Card style={styles.row} onPress={open}>
       <IconBadge icon={QUEUES[type].icon} size={40} />
       <View style={styles.words}>
         <Text variant="subheading" numberOfLines={2}>

@@ -28,12 +28,12 @@ const ReportCase = ({
           {t('staff.openReports', { number: openReportCount })}
         </Notice>
       )}
-      {targetType === 'org' && <OrgCase item={target} />}
-      {targetType === 'campaign' && <CampaignCase item={target} />}
-      {targetType === 'update' && <PostedUpdate update={target} />}
       {targetType !== 'org' && (
         <CampaignLink campaign={target.campaign ?? target} tab="updates" />
       )}
+      {targetType === 'org' && <OrgCase item={target} />}
+      {targetType === 'campaign' && <CampaignCase item={target} />}
+      {targetType === 'update' && <PostedUpdate update={target} />}
       {reporter && <Person title={t('staff.reporter')} person={reporter} />}
     </>
   );

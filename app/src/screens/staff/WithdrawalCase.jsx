@@ -19,6 +19,7 @@ const TRACK_RECORD = [
   'withdrawnTzs',
   'spentTzs',
   'awaitingReceiptsTzs',
+  'pendingTzs',
   'availableTzs',
 ];
 
