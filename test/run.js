@@ -25,6 +25,15 @@ const testFilesIn = place =>
         .filter(name => name.endsWith('.test.js'))
         .map(name => path.join(place, name));
 
+const picturesScreens = file =>
+  fs.readFileSync(file, 'utf8').includes('checkScreen(');
+
+const files = positionals
+  .flatMap(testFilesIn)
+  .filter(file => !values.screenshots || picturesScreens(file));
+// Taking pictures keeps a browser far busier than tapping does.
+const mostAtOnce = values.screenshots ? 2 : 4;
+
 const env = { SCREENSHOT_DIR: values.screenshots, ...process.env };
 const cleanUps = [];
 
@@ -51,13 +60,12 @@ try {
     '--test-reporter=spec',
     // For each file, so that one which hangs fails instead of running for ever.
     '--test-timeout=900000',
-    `--test-concurrency=${Math.min(os.availableParallelism(), 4)}`,
+    `--test-concurrency=${Math.min(os.availableParallelism(), mostAtOnce)}`,
   ];
-  const tests = spawn(
-    process.execPath,
-    [...options, ...positionals.flatMap(testFilesIn)],
-    { env, stdio: 'inherit' },
-  );
+  const tests = spawn(process.execPath, [...options, ...files], {
+    env,
+    stdio: 'inherit',
+  });
   const [status] = await once(tests, 'exit');
   process.exitCode = status ?? 1;
 } finally {

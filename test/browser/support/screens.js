@@ -86,14 +86,35 @@ const resize = async (page, viewport) => {
   });
 };
 
-/** Checks a screen's accessibility and, when SCREENSHOT_DIR is set, pictures it at both widths. */
+const TALLEST_PICTURE = 2000;
+
+/** How much of the frontmost screen or sheet has to be scrolled to. */
+function heightOutOfView() {
+  const front = [...document.querySelectorAll('[aria-modal=true]')].at(-1);
+  const hidden = [...(front ?? document).querySelectorAll('div')]
+    .filter(element => /auto|scroll/.test(getComputedStyle(element).overflowY))
+    .filter(element => !element.closest('[aria-hidden=true]'))
+    .map(element => element.scrollHeight - element.clientHeight);
+  return Math.max(0, ...hidden);
+}
+
+async function showWholeScreen(page, width) {
+  const phone = viewportOf(width);
+  await resize(page, phone);
+  const height = phone.height + (await page.evaluate(heightOutOfView));
+  if (height > phone.height) {
+    await resize(page, { width, height: Math.min(height, TALLEST_PICTURE) });
+  }
+}
+
+/** Checks a screen's accessibility and, when SCREENSHOT_DIR is set, pictures all of it at both widths. */
 export async function checkScreen(page, name) {
   const folder = process.env.SCREENSHOT_DIR;
   if (folder) {
     const original = page.viewportSize();
     const language = await page.evaluate(() => navigator.language.slice(0, 2));
     for (const width of NARROWEST_AND_WIDEST) {
-      await resize(page, viewportOf(width));
+      await showWholeScreen(page, width);
       await screenshot(
         page,
         path.join(folder, `${name}.${language}.${width}.png`),
