@@ -1,4 +1,11 @@
 export { api, authHeaders } from './client';
 export { ApiError, errorMessage, isRefusal } from './errors';
-export { itemsOf, listQuery, recordQuery, refresh } from './queries';
+export {
+  addToList,
+  dropFromList,
+  itemsOf,
+  listQuery,
+  recordQuery,
+  refresh,
+} from './queries';
 export { queryClient } from './queryClient';

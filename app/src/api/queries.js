@@ -54,6 +54,29 @@ export const listQuery = (path, params = {}, cursorName = 'cursor') => {
 export const itemsOf = query =>
   query.data?.pages.flatMap(page => page.items) ?? [];
 
+// On a slow line a reload takes seconds, in which the list would seem to have lost the change.
+const editList = ({ queryKey }, edit) =>
+  queryClient.setQueryData(
+    queryKey,
+    list =>
+      list && {
+        ...list,
+        pages: list.pages.map((page, index) => ({
+          ...page,
+          etag: undefined,
+          items: edit(page.items, index),
+        })),
+      },
+  );
+
+export const dropFromList = (query, id) =>
+  editList(query, items => items.filter(item => item.id !== id));
+
+export const addToList = (query, record) => {
+  dropFromList(query, record.id);
+  editList(query, (items, page) => (page === 0 ? [record, ...items] : items));
+};
+
 /** Reloads what is on screen under these paths, and marks the rest as out of date. */
 export const refresh = (...paths) =>
   Promise.all(

@@ -1,4 +1,11 @@
-import { api, listQuery, queryClient, recordQuery, refresh } from '../api';
+import {
+  addToList,
+  api,
+  listQuery,
+  queryClient,
+  recordQuery,
+  refresh,
+} from '../api';
 import { campaignQuery } from './campaignService';
 import { createOnce } from './createOnce';
 
@@ -20,5 +27,8 @@ export const moveCampaign = (campaignId, move) =>
 export const editCampaign = (campaignId, fields) =>
   api.patch(`/campaigns/${campaignId}`, fields).then(showEverywhere);
 
-export const createCampaign = (fields, idempotencyKey) =>
-  createOnce('/campaigns', fields, idempotencyKey).then(showEverywhere);
+export const createCampaign = async (fields, idempotencyKey) => {
+  const campaign = await createOnce('/campaigns', fields, idempotencyKey);
+  addToList(ownCampaignsQuery(), campaign);
+  return showEverywhere(campaign);
+};

@@ -1,5 +1,6 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import {
+  addToList,
   api,
   itemsOf,
   listQuery,
@@ -36,8 +37,11 @@ const showEverywhere = org => {
   return org;
 };
 
-export const registerOrg = (fields, idempotencyKey) =>
-  createOnce('/orgs', fields, idempotencyKey).then(showEverywhere);
+export const registerOrg = async (fields, idempotencyKey) => {
+  const org = await createOnce('/orgs', fields, idempotencyKey);
+  addToList(ownOrgsQuery(), org);
+  return showEverywhere(org);
+};
 
 export const editOrg = (orgId, fields) =>
   api.patch(`/orgs/${orgId}`, fields).then(showEverywhere);

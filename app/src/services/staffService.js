@@ -1,4 +1,4 @@
-import { api, listQuery, recordQuery, refresh } from '../api';
+import { api, dropFromList, listQuery, recordQuery, refresh } from '../api';
 
 const RECHECK_POLL_MS = 4000;
 
@@ -25,14 +25,19 @@ export const paymentsQuery = q => ({
 });
 
 // After a refusal too, which means that the screen was out of date.
-const postAsStaff = (path, body) =>
-  api.post(`/staff/${path}`, body).finally(() => {
-    refresh('/staff', '/campaigns', '/orgs');
-  });
+const postAsStaff = (path, body, onDone) =>
+  api
+    .post(`/staff/${path}`, body)
+    .then(onDone)
+    .finally(() => {
+      refresh('/staff', '/campaigns', '/orgs');
+    });
 
 /** `updatedAt` makes the server refuse if the item was edited while the reviewer read it. */
 export const decide = (type, { id, updatedAt }, decision, reason) =>
-  postAsStaff('reviews', { type, id, updatedAt, decision, reason });
+  postAsStaff('reviews', { type, id, updatedAt, decision, reason }, () =>
+    dropFromList(queueQuery(type), id),
+  );
 
 export const recheckPayment = reference =>
   postAsStaff(`payments/${reference}/recheck`);

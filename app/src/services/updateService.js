@@ -1,4 +1,4 @@
-import { api, listQuery, recordQuery, refresh } from '../api';
+import { addToList, api, listQuery, recordQuery, refresh } from '../api';
 
 // A receipt moves the campaign's totals, its owner's list and every donor's trace.
 const refreshSpending = campaignId =>
@@ -8,9 +8,10 @@ export const updatesQuery = campaignId =>
   listQuery(`/campaigns/${campaignId}/updates`);
 
 export const postUpdate = async (campaignId, body, key) => {
-  await api.post(`/campaigns/${campaignId}/updates`, body, {
+  const update = await api.post(`/campaigns/${campaignId}/updates`, body, {
     headers: { 'Idempotency-Key': key },
   });
+  addToList(updatesQuery(campaignId), update);
   refreshSpending(campaignId);
 };
 

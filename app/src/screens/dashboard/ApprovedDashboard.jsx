@@ -15,6 +15,7 @@ import useWithdrawals from '../../hooks/useWithdrawals';
 import { campaignDonationsQuery } from '../../services/campaignService';
 import DashboardActions from './DashboardActions';
 import DashboardHeading from './DashboardHeading';
+import FirstStep from './FirstStep';
 import LiveBalance from './LiveBalance';
 import Overview from './Overview';
 
@@ -77,6 +78,7 @@ const ApprovedDashboard = ({ campaign, tab, onChangeTab }) => {
         header={
           <>
             <DashboardHeading campaign={campaign} />
+            <FirstStep campaign={campaign} onShare={() => setSharing(true)} />
             <LiveBalance campaign={campaign} />
             <SegmentedTabs options={tabs} value={tab} onChange={onChangeTab} />
           </>
