@@ -18,9 +18,9 @@ export const fieldsOf = (record, names = FIELDS) =>
  * A draft for `useForm`. Only the user's `changes` are saved, and they lie over the campaign as it
  * now is, so an old draft cannot bring back what has since been changed or locked.
  */
-export const useCampaignDraft = campaign => {
+export const useCampaignDraft = (campaign, orgId) => {
   const region = useUser()?.region;
-  const draft = useDraft(draftName(campaign), {});
+  const draft = useDraft(draftName(campaign), orgId ? { orgId } : {});
   const unchanged = useMemo(
     () =>
       campaign

@@ -8,10 +8,10 @@ import { useCampaign } from '../../live';
 import { discardCopies } from '../../media';
 import CampaignSteps from './CampaignSteps';
 
-const CampaignEditor = ({ campaign }) => {
+const CampaignEditor = ({ campaign, orgId }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const draft = useCampaignDraft(campaign);
+  const draft = useCampaignDraft(campaign, orgId);
   // The steps leave the screen before their draft goes, and start afresh if they come back.
   const [isClearing, setClearing] = useState(false);
 
@@ -62,7 +62,7 @@ const CampaignFormScreen = ({ route }) => {
   return campaignId ? (
     <ExistingCampaign campaignId={campaignId} />
   ) : (
-    <CampaignEditor />
+    <CampaignEditor orgId={route.params?.orgId} />
   );
 };
 

@@ -13,6 +13,7 @@ import {
 import useRefreshOnFocus from '../../hooks/useRefreshOnFocus';
 import { orgCampaignsQuery, orgQuery } from '../../services/orgService';
 import { useUser } from '../../store/session';
+import ManagerActions from './ManagerActions';
 import OrgHeader from './OrgHeader';
 import { OrgNotice } from './OrgStanding';
 import SupportBar from './SupportBar';
@@ -65,12 +66,7 @@ const OrgScreen = ({ navigation, route }) => {
         empty={{ icon: 'bullhorn-outline', title: t('orgs.noCampaigns') }}
         footer={
           isManager ? (
-            <Button
-              variant="secondary"
-              icon="pencil-outline"
-              label={t('orgs.form.editTitle')}
-              onPress={() => navigation.navigate('OrgForm', { orgId })}
-            />
+            <ManagerActions org={org} />
           ) : (
             <Button
               compact
