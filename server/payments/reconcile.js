@@ -66,6 +66,13 @@ async function movedOnAnotherDay(aggregator, record, date) {
   return Boolean(movedAt) && eastAfricaDate(movedAt) !== date;
 }
 
+// A payment can be reversed on a later day, so the statement alone cannot deny a reversal.
+async function isReversalDenied(aggregator, payment, record) {
+  if (!record?.reversedAt || payment.status !== 'succeeded') return false;
+  const latest = await aggregator.findPayment({ reference: record.reference });
+  return latest?.status === 'succeeded' && !mismatchOf(latest, record);
+}
+
 /** A flag for each record, by its serial: a set of a busy day's references would be far larger. */
 async function createMarks(db, kindName) {
   const { newest } = await db(KINDS[kindName].table)
@@ -103,14 +110,16 @@ export async function reconcile(
     exceptions.forEach(exception => onDifference?.(exception));
   }
 
-  function compare(payment, record) {
+  async function compare(payment, record) {
     if (record) listed[payment.kind][record.serial] = 1;
     if (payment.kind === 'collection')
       summary.collectionFeesTzs += payment.feeTzs ?? 0;
     else if (record && payment.status === 'succeeded')
       summary.payoutFeesOverQuoteTzs +=
         (payment.feeTzs ?? record.feeTzs) - record.feeTzs;
-    const difference = differenceIn(payment, record);
+    const difference = (await isReversalDenied(aggregator, payment, record))
+      ? 'missing_from_statement'
+      : differenceIn(payment, record);
     return difference ? [exceptionAbout(difference, payment, record)] : [];
   }
 
@@ -126,11 +135,12 @@ export async function reconcile(
       const byReference = new Map(
         records.map(record => [record.reference, record]),
       );
-      await report(
-        payments.flatMap(payment =>
-          compare(payment, byReference.get(payment.reference)),
-        ),
-      );
+      const differing = [];
+      for (const payment of payments)
+        differing.push(
+          ...(await compare(payment, byReference.get(payment.reference))),
+        );
+      await report(differing);
     }
     summary.payments += page.length;
     onProgress?.(page.length);

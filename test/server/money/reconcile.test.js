@@ -99,6 +99,20 @@ test('each difference opens one exception, and fails every run', async () => {
   );
 });
 
+test('a reversal that only the ledger has is a difference, and one on a later day is not', async () => {
+  const { date, donate } = pastDay(30);
+  const [refunded, kept] = [await donate(), await donate()];
+  await aggregator.reverse(refunded.reference);
+  const { providerRef } = aggregator.payment(kept.reference);
+  await aggregator.sendWebhook(
+    successOf(kept, { providerRef, status: 'reversed' }),
+  );
+
+  const { stdout } = await bayana.run('reconcile', date);
+  assert.match(stdout, /Differences: 1\n/);
+  assert.deepEqual(await exceptionKindsOf(kept), ['missing_from_statement']);
+});
+
 test('a bad date or a silent aggregator is an error, and no verdict', async () => {
   assert.match(
     (await bayana.run('reconcile', '07/01/2027')).stderr,
