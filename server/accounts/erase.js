@@ -106,10 +106,9 @@ export async function eraseAccount(trx, { id, phone }) {
   await trx('donations')
     .where({ donorId: id })
     .update({ payerPhone: null, message: null, requestHash: null });
-  // They may have paid for someone else. A prompt that is still to be sent needs its number.
+  // They may have paid for someone else.
   await trx('donations')
     .where({ payerPhone: phone })
-    .whereNot({ status: 'initiated' })
     .update({ payerPhone: null });
   await trx('wallets').where({ userId: id }).update({
     phone: null,

@@ -28,10 +28,12 @@ export async function donate(services, user, request) {
     throw notAccepting();
   }
 
+  // The stored number is gone if its holder has deleted their account since the first try.
+  const { payerPhone } = request;
   const prompt = mayPrompt ? promptPayer : awaitPrompt;
   const current =
     donation.status === 'initiated'
-      ? await prompt(services, donation, campaign)
+      ? await prompt(services, { ...donation, payerPhone }, campaign)
       : donation;
   if (current.status === 'initiated')
     throw errors.paymentUnavailable({ donationId: donation.id });

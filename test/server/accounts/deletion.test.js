@@ -1,6 +1,13 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { eventually, ok, refused, startBayana } from '../../support/index.js';
+import {
+  donationBody,
+  eventually,
+  ok,
+  refused,
+  startBayana,
+  withKey,
+} from '../../support/index.js';
 import { liveFullLife } from './fullLife.js';
 
 const bayana = await startBayana();
@@ -178,4 +185,24 @@ test('after a full life', async t => {
       assert.equal(code, 0, stdout + stderr);
     },
   );
+});
+
+test("a number leaves someone else's unsent donation too, which can still be retried", async () => {
+  const [payer, donor] = [await bayana.signIn(), await bayana.signIn()];
+  const [body, key] = [
+    donationBody(payer, await bayana.openCampaign(donor)),
+    withKey(),
+  ];
+  bayana.aggregator.misbehave('collections', 'error');
+  await refused(
+    donor.post('/donations', body, key),
+    503,
+    'payment_unavailable',
+  );
+
+  await ok(payer.delete('/me'));
+  assert.deepEqual([...(await placesOf(new RegExp(payer.phone.slice(4))))], []);
+
+  const { reference } = await ok(donor.post('/donations', body, key));
+  assert.equal(bayana.aggregator.payment(reference).phone, payer.phone);
 });
