@@ -37,9 +37,8 @@ const fetchForPage = async route => {
 };
 
 export async function setOffline(page, offline) {
-  await (offline
-    ? page.route(APP_FILES, fetchForPage)
-    : page.unroute(APP_FILES, fetchForPage));
+  // The route stays afterwards, since removing it would fail a file that is on its way.
+  if (offline) await page.route(APP_FILES, fetchForPage);
   await page.context().setOffline(offline);
   await page.evaluate(on => window.phone.setAirplaneMode(on), offline);
 }
