@@ -12,9 +12,17 @@ const withdrawalOpen = refusal(409, 'withdrawal_open', {
   sw: 'Kampeni hii tayari ina ombi la kutoa pesa. Subiri likamilike.',
 });
 
-const insufficientBalance = refusal(422, 'insufficient_balance', PROBLEMS.amount_over_balance);
+const insufficientBalance = refusal(
+  422,
+  'insufficient_balance',
+  PROBLEMS.amount_over_balance,
+);
 
-export async function requireWithdrawable(trx, campaign, { amountTzs, walletId }) {
+export async function requireWithdrawable(
+  trx,
+  campaign,
+  { amountTzs, walletId },
+) {
   const open = await trx('withdrawals')
     .where({ campaignId: campaign.id })
     .whereIn('status', WITHDRAWAL_OPEN)
@@ -42,4 +50,3 @@ export async function reserve(trx, book, columns) {
   });
   return withdrawal;
 }
-

@@ -64,6 +64,22 @@ for (const lang of LANGUAGES) {
   });
 }
 
+test('a quiet page tests its line, and the server answers', async t => {
+  const campaign = await bayana.openCampaign(owner);
+  const page = await open(t, 'about:blank');
+  const types = [];
+  page.on('websocket', socket =>
+    socket.on('framereceived', ({ payload }) =>
+      types.push(JSON.parse(payload).type),
+    ),
+  );
+  await page.clock.install();
+  await page.goto(campaign.shareUrl);
+  await page.locator('body.connected').waitFor();
+  await page.clock.fastForward(45_000);
+  await eventually(() => types.includes('heartbeat'));
+});
+
 test('the page follows a receipt, a reversal, a restart, a pause and a hiding', async t => {
   const campaign = await bayana.openCampaign(owner);
   const first = await bayana.donate(donor, campaign, { amountTzs: 7_000 });
