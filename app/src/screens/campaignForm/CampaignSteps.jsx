@@ -37,7 +37,10 @@ const CampaignSteps = ({ campaign, draft, onSaved, onDiscard }) => {
   const { step, number, previous, next, goTo, scrollRef } = useSteps({
     isEdit: Boolean(campaign),
   });
-  const [wasRestored] = useState(Object.keys(draft.changes).length > 0);
+  // A form opened from an NGO's profile begins with that NGO chosen.
+  const [wasRestored] = useState(
+    Object.keys(draft.changes).some(name => name !== 'orgId'),
+  );
   const Step = STEP_PARTS[step];
   const goBack = previous && (() => goTo(previous));
   const goOn = () => form.validate(STEP_FIELDS[step]) && goTo(next);

@@ -45,11 +45,19 @@ const OrgScreen = ({ navigation, route }) => {
   }
 
   const isManager = org.ownerId === user?.id;
+  const needsCampaign =
+    isManager && campaigns.data?.pages[0].items.length === 0;
   return (
     <Screen
       bare
       scroll={false}
-      footer={org.verified && <SupportBar org={org} isManager={isManager} />}
+      footer={
+        needsCampaign ? (
+          <ManagerActions org={org} />
+        ) : (
+          org.verified && <SupportBar org={org} isManager={isManager} />
+        )
+      }
     >
       <PagedList
         query={campaigns}
@@ -66,7 +74,7 @@ const OrgScreen = ({ navigation, route }) => {
         empty={{ icon: 'bullhorn-outline', title: t('orgs.noCampaigns') }}
         footer={
           isManager ? (
-            <ManagerActions org={org} />
+            !needsCampaign && <ManagerActions org={org} />
           ) : (
             <Button
               compact

@@ -1,6 +1,5 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { hideToast, Notice, Screen } from '../../components';
+import { Notice, Screen } from '../../components';
 import { useUser } from '../../store/session';
 import Decisions from './Decisions';
 import QUEUES from './queues';
@@ -11,10 +10,6 @@ const ReviewScreen = ({ route, navigation }) => {
   const { type, item } = route.params;
   const { Case, ownerOf } = QUEUES[type];
   const isOwn = useUser()?.id === ownerOf(item);
-  // Word of the last decision would cover this item's amount, and seem to be about it.
-  useEffect(() => {
-    hideToast();
-  }, []);
 
   return (
     <Screen
