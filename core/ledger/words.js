@@ -54,7 +54,7 @@ export const TOTAL_HINTS = {
   },
   spentTzs: {
     en: 'Backed by receipts that anyone can open.',
-    sw: 'Yana risiti ambazo yeyote anaweza kuzifungua.',
+    sw: 'Risiti zipo, na yeyote anaweza kuzifungua.',
   },
   awaitingReceiptsTzs: {
     en: 'With the fundraiser, and no receipt yet.',
@@ -62,7 +62,7 @@ export const TOTAL_HINTS = {
   },
   feesTzs: {
     en: 'What mobile money charged for withdrawals.',
-    sw: 'Makato ya kutoa pesa kwa simu.',
+    sw: 'Gharama za kutoa pesa kwa simu.',
   },
   pendingTzs: {
     en: 'Asked for by the fundraiser, and not yet paid.',

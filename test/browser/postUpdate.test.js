@@ -136,7 +136,7 @@ test('a denied camera is explained, and a file can be picked instead', async t =
   const { page, published } = await startUpdate(t);
   await deny(page, 'camera');
   await tap(page, 'Camera: take a photo');
-  await see(page, 'Bayana may not use the camera');
+  await see(page, 'Camera access is off');
   await see(
     page,
     'It needs this only to add the photos and receipts that you choose.',

@@ -7,15 +7,19 @@ import { daysLeft } from '../../utils/dates';
 const GoalCard = ({ campaign: { id, goalTzs, endDate, status } }) => {
   const { t } = useTranslation();
   const { raisedTzs, donorCount } = useCampaignTotals(id);
+  const days = Math.max(daysLeft(endDate), 0);
   const figures = [
     {
       label: t('dashboard.reached'),
       value: `${formatNumber(Math.floor((100 * raisedTzs) / goalTzs))}%`,
     },
-    { label: t('dashboard.tabs.donors'), value: formatNumber(donorCount) },
+    {
+      label: t('dashboard.donors', { count: donorCount }),
+      value: formatNumber(donorCount),
+    },
     status !== 'ended' && {
-      label: t('dashboard.daysLeft'),
-      value: Math.max(daysLeft(endDate), 0),
+      label: t('dashboard.daysLeft', { count: days }),
+      value: days,
     },
   ];
   return (

@@ -58,8 +58,14 @@ const OrgHeader = ({ org, isManager }) => {
         </View>
         <Figures
           items={[
-            { label: t('orgs.campaigns'), value: formatNumber(campaignCount) },
-            { label: t('orgs.donors'), value: formatNumber(donorCount) },
+            {
+              label: t('orgs.campaigns', { count: campaignCount }),
+              value: formatNumber(campaignCount),
+            },
+            {
+              label: t('orgs.donors', { count: donorCount }),
+              value: formatNumber(donorCount),
+            },
           ]}
         />
       </Card>

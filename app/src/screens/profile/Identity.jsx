@@ -22,7 +22,7 @@ const Identity = ({ user }) => {
   const giving = useQuery(givingQuery);
   useRefreshOnFocus(giving);
   const figure = (name, format) => ({
-    label: t(`profile.figures.${name}`),
+    label: t(`profile.figures.${name}`, { count: giving.data?.[name] ?? 0 }),
     value: giving.data ? format(giving.data[name]) : '–',
   });
   const place = user.region && regionName(user.region, i18n.language);

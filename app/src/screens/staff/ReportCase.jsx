@@ -29,7 +29,10 @@ const ReportCase = ({
         </Notice>
       )}
       {targetType !== 'org' && (
-        <CampaignLink campaign={target.campaign ?? target} tab="updates" />
+        <CampaignLink
+          campaign={target.campaign ?? { id: target.id, code: target.code }}
+          tab="updates"
+        />
       )}
       {targetType === 'org' && <OrgCase item={target} />}
       {targetType === 'campaign' && <CampaignCase item={target} />}
