@@ -50,7 +50,8 @@ export const noteDonation = donation => {
     queryKey,
     list => list && { ...list, pages: list.pages.map(updated) },
   );
-  queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
+  for (const outdated of [queryKey, ['orgs']])
+    queryClient.invalidateQueries({ queryKey: outdated, refetchType: 'none' });
 };
 
 export const rememberAnonymity = ({ campaignId, anonymous }) =>
