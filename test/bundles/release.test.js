@@ -3,7 +3,7 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import { after, test } from 'node:test';
-import { APP, ROOT, reactNative, run } from './support.js';
+import { APP, bundle, ROOT, run } from './support.js';
 
 const API_URL = 'https://api.bayana.test';
 const MOST_BYTES = 2_600_000;
@@ -25,25 +25,9 @@ const SHIPPED =
 const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'bayana-bundles-'));
 after(() => fs.rmSync(folder, { recursive: true }));
 
-async function bundle(platform, settings) {
-  const file = path.join(folder, `${platform}.js`);
-  await reactNative(
-    [
-      'bundle',
-      '--entry-file=index.js',
-      `--platform=${platform}`,
-      '--dev=false',
-      `--bundle-output=${file}`,
-      `--sourcemap-output=${file}.map`,
-    ],
-    settings,
-  );
-  return file;
-}
-
 for (const platform of ['android', 'ios']) {
   test(`the ${platform} release bundle`, async t => {
-    const file = await bundle(platform, { API_URL: `${API_URL}/` });
+    const file = await bundle(folder, platform, { API_URL: `${API_URL}/` });
     const code = fs.readFileSync(file, 'utf8');
     const sources = JSON.parse(fs.readFileSync(`${file}.map`))
       .sources.filter(source => path.isAbsolute(source))
@@ -125,7 +109,7 @@ for (const [name, settings, reason] of [
   ],
 ]) {
   test(`a release refuses to bundle ${name}`, () =>
-    assert.rejects(bundle('android', settings), ({ stdout, stderr }) =>
+    assert.rejects(bundle(folder, 'android', settings), ({ stdout, stderr }) =>
       reason.test(stdout + stderr),
     ));
 }

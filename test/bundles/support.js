@@ -19,3 +19,20 @@ export const reactNative = (args, settings) =>
     },
     maxBuffer: 2 ** 26,
   });
+
+/** Makes a release bundle and its source map in `folder`, and resolves to the bundle's path. */
+export async function bundle(folder, platform, settings) {
+  const file = path.join(folder, `${platform}.js`);
+  await reactNative(
+    [
+      'bundle',
+      '--entry-file=index.js',
+      `--platform=${platform}`,
+      '--dev=false',
+      `--bundle-output=${file}`,
+      `--sourcemap-output=${file}.map`,
+    ],
+    settings,
+  );
+  return file;
+}

@@ -9,7 +9,7 @@ import { buildPreview } from './previewBuild.js';
 export * from './gestures.js';
 export { checkAccessibility, checkScreen, screenshot } from './screens.js';
 
-/** `startBayana(options)`, with the app in front of it: adds `openPhone(t, options)` and `browser`. */
+/** `startBayana(options)`, with the app in front of it: adds `openPhone(t, options)`, `browser` and `origin`. */
 export async function startBayanaWithApp({ env, ...options } = {}) {
   const cleanUps = [];
   const close = async () => {
@@ -41,6 +41,7 @@ export async function startBayanaWithApp({ env, ...options } = {}) {
 
     return Object.assign(bayana, {
       browser,
+      origin,
       close,
       openPhone: (t, phone) =>
         openPhone(t, { ...phone, browser, appUrl: origin.appUrl }),
