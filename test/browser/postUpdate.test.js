@@ -139,7 +139,7 @@ test('a denied camera is explained, and a file can be picked instead', async t =
   await see(page, 'Camera access is off');
   await see(
     page,
-    'It needs this only to add the photos and receipts that you choose.',
+    'Bayana needs it only to add the photos and receipts that you choose.',
   );
   await tap(page, 'Allow it in Settings');
   assert.equal(await nextOpenedUrl(page), 'app-settings:');
