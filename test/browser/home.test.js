@@ -8,6 +8,7 @@ import {
   linkTo,
   openAsDonor,
   seeRaised,
+  untilSaved,
 } from './support/givingSteps.js';
 import {
   see,
@@ -55,12 +56,6 @@ const seeOnly = (page, titles) =>
       await page.getByText(/^Test (school )?fund/).allTextContents(),
       titles,
     ),
-  );
-
-const untilSaved = (page, text) =>
-  page.waitForFunction(
-    wanted => Object.values(localStorage).some(saved => saved.includes(wanted)),
-    text,
   );
 
 test('Home filters by category, and searches title and region as people type them', async t => {
@@ -171,6 +166,8 @@ test('a list that fails to load says so, and loads when asked again', async t =>
 
 test('a shared link survives sign-in and profile setup', async t => {
   const page = await bayana.openPhone(t, { link: linkTo(oldest) });
+  await see(page, 'Sign in to open this campaign');
+  await see(page, oldest.title);
   await signInThroughScreens(bayana, page, newPhone(), {
     displayName: 'Test Newcomer',
   });

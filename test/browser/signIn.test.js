@@ -34,7 +34,7 @@ async function signOut(page) {
   await seeWelcome(page);
 }
 
-test('on a fresh install, a number and its code lead to Profile setup, and then to an empty Home', async t => {
+test('Profile setup needs its answers, comes back after a restart, and saves them', async t => {
   const phone = newPhone();
   const page = await bayana.openPhone(t);
   await askForCode(page, phone);
@@ -201,4 +201,20 @@ test('signing out stops the tokens, and leaves nothing of the person on the phon
   await signOut(page);
   assert.deepEqual(await foundOnPhone(), []);
   await eventually(() => refused(person.get('/me'), 401, 'unauthenticated'));
+});
+
+test('a sign-out with no signal reaches the server later, even after a restart', async t => {
+  const person = await bayana.signIn();
+  const devices = () => bayana.db('devices').where({ userId: person.id });
+  const page = await bayana.openPhone(t, { as: person });
+  await tap(page, 'Profile', 'tab');
+  await setOffline(page, true);
+  await signOut(page);
+  await page.reload();
+  await seeWelcome(page);
+  assert.equal((await devices()).length, 1);
+
+  await expireAccessTokens();
+  await setOffline(page, false);
+  await eventually(async () => assert.deepEqual(await devices(), []));
 });

@@ -203,3 +203,14 @@ test('staff cannot decide on their own, and others are not shown the way in', as
   await see(users, 'My NGOs');
   assert.equal(await shown(users, 'Staff review').count(), 0);
 });
+
+test('a decided item leaves its queue without waiting for a reload', async t => {
+  const title = 'Test fund that is decided on a slow line';
+  await bayana.submitCampaign(await bayana.signIn(), { title });
+  const { page, openQueue, decide } = await openAsStaff(t, 'en');
+  await openQueue('campaign');
+  await tap(page, new RegExp(title));
+  await page.route('**/staff/queue?*', () => {});
+  await decide('campaign', 'approve');
+  await page.getByText(title).first().waitFor({ state: 'detached' });
+});

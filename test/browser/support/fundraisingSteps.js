@@ -1,4 +1,6 @@
 import sharp from 'sharp';
+import { addDays, eastAfricaDate } from '#core/dates.js';
+import { campaignBody } from '../../support/scenes.js';
 import { pickFiles, see, tap } from './gestures.js';
 
 export const box = (page, name) =>
@@ -46,6 +48,24 @@ export async function addPhotos(page, colours) {
     .getByRole('button', { name: /^(Remove|Ondoa)\b/ })
     .nth(photos.length - 1)
     .waitFor();
+}
+
+export const END_DATE = addDays(eastAfricaDate(), 45);
+
+/** Fills a new medical campaign in, as far as its payout wallet. */
+export async function fillCampaignSteps(page, title, photos = []) {
+  await tap(page, 'Medical', 'radio');
+  await type(page, 'Title', title);
+  await tap(page, 'Next');
+  await type(page, 'Beneficiary', 'Test Beneficiary');
+  await tap(page, /agreed to be named/, 'checkbox');
+  await type(page, 'Story', campaignBody().story);
+  if (photos.length > 0) await addPhotos(page, photos);
+  await tap(page, 'Next');
+  await type(page, 'Goal', '1,000,000');
+  await tap(page, 'End date');
+  await page.locator('input[type=date]').fill(END_DATE);
+  await tap(page, 'Done');
 }
 
 /** An active campaign of a new owner's, that has received these amounts. */

@@ -34,6 +34,13 @@ export const seeRaised = (page, text) =>
     .filter({ visible: true })
     .waitFor();
 
+/** Waits until the phone has saved this text for offline use. */
+export const untilSaved = (page, text) =>
+  page.waitForFunction(
+    wanted => Object.values(localStorage).some(saved => saved.includes(wanted)),
+    text,
+  );
+
 export const promptsTo = (bayana, phone) =>
   bayana.aggregator.payments({ kind: 'collection', phone });
 
