@@ -1,5 +1,6 @@
 import { wasApproved } from '#core/campaigns.js';
 import { eastAfricaDate } from '#core/dates.js';
+import { campaignStates } from '#core/states.js';
 import { locked, skippingLocked, write } from '../db/index.js';
 import { changeCampaign, tellOwner } from './change.js';
 
@@ -7,9 +8,8 @@ const BATCH = 50;
 
 const pastEndDate = db =>
   db('campaigns')
-    .whereRaw("status in ('active', 'paused')")
-    .where('endDate', '<', eastAfricaDate())
-    .orderBy('endDate');
+    .whereIn('status', campaignStates.sourcesOf('ended'))
+    .where('endDate', '<', eastAfricaDate());
 
 export const endingJob = {
   name: 'end campaigns',

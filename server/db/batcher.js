@@ -35,11 +35,19 @@ export function createBatcher(
     }
   }
 
+  // Requests that have arrived but are still unread get to join, until a turn brings no more.
+  async function gather() {
+    let count;
+    do {
+      count = waiting.length;
+      await nextTurn();
+    } while (waiting.length > count && waiting.length < maxBatch);
+  }
+
   async function drain() {
     isDraining = true;
     while (waiting.length > 0) {
-      // SQLite is synchronous: without this turn no other request could be read, and join.
-      await nextTurn();
+      await gather();
       await run(waiting.splice(0, maxBatch));
     }
     isDraining = false;

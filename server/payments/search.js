@@ -35,11 +35,9 @@ async function interpret(db, text) {
   const { value: phone } = parsePhone(text);
   if (phone) {
     const userIds = await db('users').where({ phone }).pluck('id');
-    const walletIds = await db('wallets')
-      .where({ phone })
-      .orWhereIn('userId', userIds)
-      .limit(100)
-      .pluck('id');
+    const wallets = db('wallets').where({ phone });
+    userIds.forEach(userId => wallets.orWhere({ userId }));
+    const walletIds = await wallets.limit(100).pluck('id');
     conditions.donations.push(
       { payerPhone: phone },
       ...userIds.map(donorId => ({ donorId })),
@@ -93,17 +91,19 @@ export async function searchPayments({ db, settings }, { q, cursor, limit }) {
     : FROM_THE_NEWEST;
 
   async function find(type, table, query, before) {
-    const matches = db.union(
+    // Found first, on their own: beside the order and the limit, PostgreSQL would scan for them.
+    const matches = await db.union(
       conditions[table].map(condition =>
         db(table).where(condition).select('serial'),
       ),
     );
-    const serial = `${table}.serial`;
+    const serials = matches
+      .map(({ serial }) => serial)
+      .filter(serial => serial < before)
+      .sort((first, second) => second - first);
     const rows = await query
-      .whereIn(serial, matches)
-      .where(serial, '<', before)
-      .orderBy(serial, 'desc')
-      .limit(limit + 1);
+      .whereIn(`${table}.serial`, serials.slice(0, limit + 1))
+      .orderBy(`${table}.serial`, 'desc');
     return rows.map(row => ({ ...row, type }));
   }
   const withDonor = donationsWithCampaign(db)

@@ -76,13 +76,7 @@ const createCampaigns = knex =>
     table.index(['status', 'region', 'serial']);
     table.index(['status', 'recentDonorCount', 'serial']);
     table.index(['orgId', 'status', 'serial']);
-    partialIndex(
-      knex,
-      table,
-      'campaigns_to_end',
-      ['endDate'],
-      "status in ('active', 'paused')",
-    );
+    table.index(['status', 'endDate']);
   });
 
 export async function up(knex) {
