@@ -4,7 +4,10 @@ import { once } from 'node:events';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 
-export const COMMAND = path.join(import.meta.dirname, '../../server/cli/bayana.js');
+export const COMMAND = path.join(
+  import.meta.dirname,
+  '../../server/cli/bayana.js',
+);
 const ERROR_LEVEL = 50;
 
 /** Runs `bayana` with only these settings. Resolves to `{code, stdout, stderr}`. */
@@ -28,7 +31,10 @@ export async function spawnServer(env, { command = [COMMAND, 'serve'] } = {}) {
   const child = spawn(process.execPath, command, {
     env: { ...env, LOG_LEVEL: logLevel },
   });
-  const exited = once(child, 'close');
+  // So that a run which dies leaves no server behind.
+  const kill = () => child.kill('SIGKILL');
+  process.on('exit', kill);
+  const exited = once(child, 'close').finally(() => process.off('exit', kill));
   const output = [];
   const url = await new Promise((resolve, reject) => {
     createInterface(child.stderr).on('line', line => output.push(line));
