@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import pg from 'pg';
 
-async function administer(postgresUrl, sql) {
+export async function runSql(postgresUrl, sql) {
   const client = new pg.Client(postgresUrl);
   await client.connect();
   await client.query(sql).finally(() => client.end());
@@ -17,7 +17,7 @@ export async function createDatabase(
   const env = { DATA_DIR: await mkdtemp(path.join(tmpdir(), 'bayana-test-')) };
   const name = `bayana_test_${randomBytes(6).toString('hex')}`;
   if (postgresUrl) {
-    await administer(postgresUrl, `create database ${name}`);
+    await runSql(postgresUrl, `create database ${name}`);
     env.DATABASE_URL = Object.assign(new URL(postgresUrl), {
       pathname: name,
     }).href;
@@ -27,7 +27,7 @@ export async function createDatabase(
     async drop() {
       await rm(env.DATA_DIR, { recursive: true, force: true });
       if (postgresUrl)
-        await administer(postgresUrl, `drop database ${name} with (force)`);
+        await runSql(postgresUrl, `drop database ${name} with (force)`);
     },
   };
 }
