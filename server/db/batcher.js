@@ -15,6 +15,8 @@ export function createBatcher(
   { maxBatch = 256, maxWaiting = 4096 } = {},
 ) {
   const waiting = [];
+  // Made once, since a stack trace for each would make refusing as dear as answering.
+  const overloaded = new Overloaded();
   let isDraining = false;
 
   async function run(batch) {
@@ -55,7 +57,7 @@ export function createBatcher(
 
   return item =>
     new Promise((resolve, reject) => {
-      if (waiting.length >= maxWaiting) throw new Overloaded();
+      if (waiting.length >= maxWaiting) throw overloaded;
       waiting.push({ item, resolve, reject });
       if (!isDraining) drain();
     });

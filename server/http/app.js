@@ -1,10 +1,9 @@
 import compression from 'compression';
 import express from 'express';
 import helmet from 'helmet';
-import { Overloaded } from '../db/index.js';
 import { createAdmission } from './admission.js';
 import { errors } from './errors.js';
-import { answerFailures } from './failures.js';
+import { answerFailures, BUSY } from './failures.js';
 import { serveRoute } from './route.js';
 
 const MOST_IN_FLIGHT = 5000;
@@ -23,8 +22,7 @@ export function createApp(services, { routes, authenticate, onAnswered }) {
       onAnswered(name, res.statusCode, performance.now() - startedAt),
     );
     // Webhooks have a queue of their own, so a crowd of readers cannot keep money out.
-    if (inFlight >= MOST_IN_FLIGHT && route.access !== 'machine')
-      throw new Overloaded();
+    if (inFlight >= MOST_IN_FLIGHT && route.access !== 'machine') throw BUSY;
     inFlight += 1;
     try {
       await serveRoute(route, req, res, context);

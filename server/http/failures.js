@@ -3,13 +3,15 @@ import { ApiError, errors } from './errors.js';
 import { languageOf } from './language.js';
 import { sendJson } from './replies.js';
 
+export const BUSY = errors.busy({ retryAfterS: 1 });
+
 function answerTo(error) {
   if (error instanceof ApiError) return error;
   // Express and its body parser mark what was the client's fault with a 4xx status.
   if (error.status === 404) return errors.notFound();
   if (error.status === 413) return errors.tooLarge();
   if (error.status >= 400 && error.status < 500) return errors.malformed();
-  return isUnavailable(error) ? errors.busy({ retryAfterS: 1 }) : null;
+  return isUnavailable(error) ? BUSY : null;
 }
 
 export const answerFailures = log => (err, req, res, _next) => {

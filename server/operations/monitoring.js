@@ -60,13 +60,21 @@ export async function startMonitoring(services, countWatchers) {
     ? createMetrics(services, countWatchers)
     : null;
   const server = metrics && (await serveMetrics(settings, metrics.register));
+  let floodLoggedAt = 0;
+
+  // These two come in floods, and a line a second is enough to show one.
+  function levelOf(status) {
+    if (status !== 429 && status !== 503)
+      return status < 400 ? 'debug' : 'info';
+    if (Date.now() - floodLoggedAt < 1000) return 'debug';
+    floodLoggedAt = Date.now();
+    return 'warn';
+  }
+
   return {
     onAnswered(route, status, ms) {
       metrics?.requests.observe({ route, status }, ms / 1000);
-      log[status < 400 ? 'debug' : 'info'](
-        { route, status, ms: Math.round(ms) },
-        'answered',
-      );
+      log[levelOf(status)]({ route, status, ms: Math.round(ms) }, 'answered');
     },
     stop: () => server?.close(),
   };
