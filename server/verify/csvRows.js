@@ -14,16 +14,21 @@ const columnName = cell => cell.toLowerCase().replace(/[^a-z\d]/g, '');
 async function* recordsOf(file, options) {
   const parser = parse({
     bom: true,
-    info: true,
     record_delimiter: ['\r\n', '\n', '\r'],
     relax_column_count: true,
     relax_quotes: true,
     max_record_size: 100_000,
     ...options,
   });
+  // Counted here, since the parser's own `info` costs more than the parsing.
+  let line = 0;
   try {
     // A failure of either stream is thrown here.
-    yield* pipeline(createReadStream(file), parser, () => {});
+    const records = pipeline(createReadStream(file), parser, () => {});
+    for await (const record of records) {
+      line += record.join().split(/\r\n|[\r\n]/).length;
+      yield { record, line };
+    }
   } catch (error) {
     throw new CannotCheck(
       error.code === 'ENOENT'
@@ -42,7 +47,7 @@ async function findHeader(file) {
       quote: false,
       to_line: HEADER_WITHIN_LINES,
     });
-    for await (const { record, info } of start) {
+    for await (const { record, line } of start) {
       const names = record.map(columnName);
       const columns = ENTRY_FIELDS.map(field =>
         names.indexOf(columnName(field)),
@@ -50,7 +55,7 @@ async function findHeader(file) {
       const missing = ENTRY_FIELDS.filter(
         (_field, index) => columns[index] < 0,
       );
-      if (missing.length === 0) return { delimiter, columns, line: info.lines };
+      if (missing.length === 0) return { delimiter, columns, headerLine: line };
       if (missing.length < fewestMissing.length) fewestMissing = missing;
     }
   }
@@ -61,8 +66,8 @@ async function findHeader(file) {
 
 /** Yields `{line, cells}` for each row that holds an entry, with the cells by field. */
 export async function* entryRowsOf(file) {
-  const { delimiter, columns, line } = await findHeader(file);
-  for await (const { record, info } of recordsOf(file, { delimiter })) {
+  const { delimiter, columns, headerLine } = await findHeader(file);
+  for await (const { record, line } of recordsOf(file, { delimiter })) {
     const cells = Object.fromEntries(
       ENTRY_FIELDS.map((field, index) => [
         field,
@@ -72,6 +77,6 @@ export async function* entryRowsOf(file) {
     // Blank rows, sums, remarks and repeated headers have neither of these.
     const isEntry =
       Object.hasOwn(ENTRY_TYPES, cells.type) || cells.hash.length === 64;
-    if (isEntry && info.lines > line) yield { line: info.lines, cells };
+    if (isEntry && line > headerLine) yield { line, cells };
   }
 }
