@@ -6,6 +6,13 @@ const CHANNEL = 'campaign_changed';
 const CONNECT_TIMEOUT_MS = 10_000;
 const RELISTEN_AFTER_MS = 500;
 
+const SESSION_SETTINGS = [
+  'set synchronous_commit = on',
+  'set jit = off',
+  // A rush outruns the statistics. At the default cost a feed's page then sorts the whole feed.
+  'set random_page_cost = 1.1',
+];
+
 // Counts, sums and shillings arrive as text. They stay far below 2^53, where numbers are exact.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
@@ -44,7 +51,7 @@ export const postgres = {
       min: 0,
       max: 10,
       afterCreate: (connection, done) =>
-        connection.query('set synchronous_commit = on; set jit = off', done),
+        connection.query(SESSION_SETTINGS.join(';'), done),
     },
   }),
 
