@@ -35,12 +35,6 @@ export const withdrawalStates = machine({
   rejected: [],
 });
 
-export const orgStates = machine({
-  pending: ['approved', 'rejected'],
-  approved: ['pending'],
-  rejected: ['pending'],
-});
-
 export const DONATION_IN_FLIGHT = ['initiated', 'pending'];
 
 /** While a withdrawal is in one of these, its amount is reserved. */

@@ -4,7 +4,6 @@ import { CATEGORIES } from '#core/limits.js';
 import {
   campaignStates,
   donationStates,
-  orgStates,
   withdrawalStates,
 } from '#core/states.js';
 import en from '../src/i18n/en';
@@ -97,7 +96,7 @@ test('every category and status has a name', () => {
     campaign: campaignStates,
     donation: donationStates,
     withdrawal: withdrawalStates,
-    org: orgStates,
+    org: { statuses: ['pending', 'approved', 'rejected'] },
   };
   const keys = [
     ...CATEGORIES.map(category => `common.category.${category}`),
