@@ -59,7 +59,9 @@ const CampaignPage = ({ campaign, tab = 'story', onRefresh }) => {
           <>
             <CampaignPhotos campaign={campaign} title={title} />
             <StatusNotice campaign={campaign} />
-            <RaisedSoFar campaign={campaign} isOpen={isOpen} />
+            {!isLedgerOnly && (
+              <RaisedSoFar campaign={campaign} isOpen={isOpen} />
+            )}
             {campaign.viewer?.isOwner && <OwnerActions campaign={campaign} />}
             {!isLedgerOnly && (
               <SegmentedTabs
