@@ -238,5 +238,8 @@ for (const language of ['sw', 'en']) {
     await tap(managers, orgs.form.editTitle);
     await type(managers, orgs.registrationNo, 'TEST/0002');
     await check(managers, 'org-form-edit', orgs.form.generalHint);
+    await tap(managers, common.back);
+    await tap(managers, orgs.form.editTitle);
+    await check(managers, 'org-form-draft', common.draft.restored);
   });
 }

@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { ok } from '../support/index.js';
+import { eventually, ok } from '../support/index.js';
 import { openOrg } from '../support/moderation.js';
 import {
   addPhotos,
+  box,
   fundCampaign,
   openDashboard,
   seeDisabled,
@@ -11,7 +12,13 @@ import {
   type,
 } from './support/fundraisingSteps.js';
 import { openAsDonor } from './support/givingSteps.js';
-import { see, setOffline, startBayanaWithApp, tap } from './support/index.js';
+import {
+  see,
+  setOffline,
+  shown,
+  startBayanaWithApp,
+  tap,
+} from './support/index.js';
 
 const bayana = await startBayanaWithApp();
 after(() => bayana.close());
@@ -30,21 +37,29 @@ async function openProfile(t, org, person) {
   return page;
 }
 
+async function openRegistration(page) {
+  await tap(page, 'Profile', 'tab');
+  await tap(page, /My NGOs/);
+  await tap(page, 'Register an NGO');
+}
+
+async function fillRegistration(page, name) {
+  await type(page, 'Registered name', name);
+  await type(page, 'Registration number', 'TEST/001');
+  await type(page, 'Mission', 'Wells for test villages.');
+  await tap(page, 'Community', 'checkbox');
+  await tap(page, 'Emergency', 'checkbox');
+  await addPhotos(page, ['navy']);
+}
+
 const reasonsAgainst = (targetType, { id }) =>
   bayana.db('reports').where({ targetType, targetId: id }).pluck('reason');
 
 test('an NGO is registered from Profile, rejected, and sent again', async t => {
   const manager = await bayana.signIn();
   const page = await bayana.openPhone(t, { as: manager });
-  await tap(page, 'Profile', 'tab');
-  await tap(page, /My NGOs/);
-  await tap(page, 'Register an NGO');
-  await type(page, 'Registered name', 'Test Water Trust');
-  await type(page, 'Registration number', 'TEST/001');
-  await type(page, 'Mission', 'Wells for test villages.');
-  await tap(page, 'Community', 'checkbox');
-  await tap(page, 'Emergency', 'checkbox');
-  await addPhotos(page, ['navy']);
+  await openRegistration(page);
+  await fillRegistration(page, 'Test Water Trust');
   await tap(page, 'Send for review');
   await see(page, 'Staff are checking the registration.');
   const [org] = (await ok(manager.get('/me/orgs'))).items;
@@ -71,6 +86,57 @@ test('an NGO is registered from Profile, rejected, and sent again', async t => {
   await see(later, 'Staff are checking the registration.');
   await seeFact(later, 'Registration number', 'TEST/002');
   assert.equal((await ok(manager.get(`/orgs/${org.id}`))).logoKey, org.logoKey);
+});
+
+test('an unsent NGO outlasts a restart, and its draft goes once it is sent', async t => {
+  const manager = await bayana.signIn();
+  const page = await bayana.openPhone(t, { as: manager });
+  await openRegistration(page);
+  await fillRegistration(page, 'Test Draft Trust');
+  await page.reload();
+  await openRegistration(page);
+  await see(page, 'This is the draft that you left unsent.');
+  await tap(page, 'Send for review');
+  await see(page, 'Staff are checking the registration.');
+  const [org] = (await ok(manager.get('/me/orgs'))).items;
+  assert.deepEqual(
+    [org.name, org.mission, org.categories],
+    [
+      'Test Draft Trust',
+      'Wells for test villages.',
+      ['community', 'emergency'],
+    ],
+  );
+  assert.ok(org.logoUrl);
+
+  await tap(page, 'Back');
+  await tap(page, 'Register an NGO');
+  assert.equal(await box(page, 'Registered name').inputValue(), '');
+});
+
+test("an NGO's unsent edit lies over what has changed since, and can be discarded", async t => {
+  const { manager, org } = await approvedOrg({ name: 'Test Seed Bank' });
+  const page = await openProfile(t, org, manager);
+  await tap(page, 'Edit NGO');
+  await type(page, 'Registered name', 'Test Seed Union');
+  await ok(manager.patch(`/orgs/${org.id}`, { mission: 'Test seeds.' }));
+  await page.reload();
+  await tap(page, 'NGOs', 'tab');
+  await tap(page, new RegExp(org.name));
+  await see(page, 'Test seeds.');
+  await tap(page, 'Edit NGO');
+  const typed = () =>
+    Promise.all(
+      ['Registered name', 'Mission'].map(name => box(page, name).inputValue()),
+    );
+  await eventually(async () =>
+    assert.deepEqual(await typed(), ['Test Seed Union', 'Test seeds.']),
+  );
+
+  await tap(page, 'Discard draft');
+  await tap(page.getByRole('dialog'), 'Discard draft');
+  await shown(page, 'Discard draft').waitFor({ state: 'hidden' });
+  assert.deepEqual(await typed(), ['Test Seed Bank', 'Test seeds.']);
 });
 
 test('Support waits for a general campaign, which can be linked by editing, and for a connection', async t => {

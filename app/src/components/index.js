@@ -43,6 +43,7 @@ export { default as PhoneField } from './forms/PhoneField';
 export { default as PickerBox } from './forms/PickerBox';
 export { default as RadioCards } from './forms/RadioCards';
 export { default as RegionField } from './forms/RegionField';
+export { default as RestoredDraft } from './forms/RestoredDraft';
 export { default as SearchField } from './forms/SearchField';
 export { default as SelectField } from './forms/SelectField';
 export { default as TextField } from './forms/TextField';

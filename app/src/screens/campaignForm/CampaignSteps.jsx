@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { wasApproved } from '#core/campaigns.js';
 import {
   Button,
+  RestoredDraft,
   Screen,
   showToast,
   StandingNotice,
@@ -11,7 +12,6 @@ import {
 } from '../../components';
 import CauseStep from './CauseStep';
 import GoalStep from './GoalStep';
-import RestoredDraft from './RestoredDraft';
 import ReviewStep from './ReviewStep';
 import StepBar from './StepBar';
 import StoryStep from './StoryStep';
@@ -72,7 +72,6 @@ const CampaignSteps = ({ campaign, draft, onSaved, onDiscard }) => {
             form={form}
             uploads={uploads}
             goesToReview={goesToReview}
-            offlineText={t('campaignForm.offline')}
             onPress={finish}
           />
         )

@@ -1,8 +1,9 @@
 import { v4 as newKey } from 'uuid';
 import { campaignRules } from '#core/campaigns.js';
+import { campaignFields } from '#core/fields.js';
 import { campaignStates } from '#core/states.js';
-import { fieldsOf } from '../../hooks/useCampaignDraft';
 import useForm from '../../hooks/useForm';
+import { fieldsOf } from '../../hooks/useRecordDraft';
 import { keysOf, useUploads } from '../../media';
 import {
   createCampaign,
@@ -40,7 +41,7 @@ const useCampaignForm = (campaign, draft) => {
 
   const save = clean =>
     (campaign ? amend : create)({
-      ...fieldsOf(clean),
+      ...fieldsOf(clean, Object.keys(campaignFields)),
       photoKeys: keysOf(clean.photos),
     });
 

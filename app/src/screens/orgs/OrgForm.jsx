@@ -6,41 +6,34 @@ import { orgFields } from '#core/fields.js';
 import { LIMITS } from '#core/limits.js';
 import {
   CategoryField,
-  DiscardGuard,
   Notice,
   RegionField,
+  RestoredDraft,
   Screen,
   showToast,
   SubmitBar,
   TextField,
 } from '../../components';
 import useForm from '../../hooks/useForm';
-import { keysOf, PhotosField, uploadedPhotos, useUploads } from '../../media';
+import { keysOf, PhotosField, useUploads } from '../../media';
 import { editOrg, registerOrg } from '../../services/orgService';
-import { useUser } from '../../store/session';
 import GeneralCampaignField from './GeneralCampaignField';
 
-const valuesOf = org => ({
-  ...Object.fromEntries(Object.keys(orgFields).map(name => [name, org[name]])),
-  logo: uploadedPhotos(
-    org.logoKey ? [{ key: org.logoKey, thumbUrl: org.logoUrl }] : [],
-  ),
-});
-
-const OrgForm = ({ org }) => {
+const OrgForm = ({ title, org, draft, onSaved, onDiscard }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  // Not in the draft: retyped later for another NGO, it would rename the one that a lost reply made.
   const [idempotencyKey] = useState(() => newKey());
-  const region = useUser()?.region;
-  const form = useForm({
-    rules: orgFields,
-    initial: org ? valuesOf(org) : { region, categories: [], logo: [] },
-  });
+  const [wasRestored] = useState(Object.keys(draft.changes).length > 0);
+  const form = useForm({ rules: orgFields, draft });
   const uploads = useUploads(form.values.logo, logo => form.set({ logo }));
   const isRenamed = ['name', 'registrationNo'].some(
     name => form.clean[name] !== org?.[name],
   );
   const goesToReview = !org?.verified || isRenamed;
+
+  const showOrg = orgId =>
+    org ? navigation.goBack() : navigation.replace('Org', { orgId });
 
   const send = form.submit(async ({ logo, ...fields }) => {
     const details = { ...fields, logoKey: keysOf(logo)[0] ?? null };
@@ -48,24 +41,23 @@ const OrgForm = ({ org }) => {
       ? editOrg(org.id, details)
       : registerOrg(details, idempotencyKey));
     showToast(t(goesToReview ? 'campaignForm.sent' : 'campaignForm.saved'));
-    if (!navigation.isFocused()) return;
-    if (org) navigation.goBack();
-    else navigation.replace('Org', { orgId: id });
+    if (navigation.isFocused()) showOrg(id);
+    await onSaved();
   });
 
   return (
     <Screen
-      title={t(org ? 'orgs.form.editTitle' : 'orgs.form.newTitle')}
+      title={title}
       footer={
         <SubmitBar
           form={form}
           uploads={uploads}
           goesToReview={goesToReview}
-          offlineText={t('orgs.form.offline')}
           onPress={send}
         />
       }
     >
+      {wasRestored && <RestoredDraft onDiscard={onDiscard} />}
       <TextField
         label={t('orgs.form.name')}
         autoCapitalize="words"
@@ -107,7 +99,6 @@ const OrgForm = ({ org }) => {
         max={1}
         {...form.field('logo')}
       />
-      <DiscardGuard when={form.isDirty} />
     </Screen>
   );
 };

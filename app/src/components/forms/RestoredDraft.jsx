@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet, Notice } from '../../components';
+import { Notice } from '../common/Notice';
+import ConfirmSheet from './ConfirmSheet';
 
 const RestoredDraft = ({ onDiscard }) => {
   const { t } = useTranslation();
@@ -10,18 +11,18 @@ const RestoredDraft = ({ onDiscard }) => {
       <Notice
         icon="history"
         action={{
-          label: t('campaignForm.draft.discard'),
+          label: t('common.draft.discard'),
           onPress: () => setAsking(true),
         }}
       >
-        {t('campaignForm.draft.restored')}
+        {t('common.draft.restored')}
       </Notice>
       <ConfirmSheet
         danger
         visible={isAsking}
-        title={t('campaignForm.draft.discardTitle')}
+        title={t('common.draft.discardTitle')}
         message={t('common.discard.message')}
-        confirmLabel={t('campaignForm.draft.discard')}
+        confirmLabel={t('common.draft.discard')}
         onConfirm={onDiscard}
         onClose={() => setAsking(false)}
       />
