@@ -1,3 +1,4 @@
+import pTimeout from 'p-timeout';
 import { z } from 'zod';
 import { ANSWERS } from './answers.js';
 
@@ -20,18 +21,15 @@ export class OutcomeUnknown extends Error {
  * answer in time, or OutcomeUnknown.
  */
 export function guardAggregator(adapter, timeoutMs) {
+  const limit = {
+    milliseconds: timeoutMs,
+    message: `no answer in ${timeoutMs} ms`,
+  };
+  const ask = async (method, argument) =>
+    ANSWERS[method].parse(await adapter[method](argument));
   const guard = method => argument =>
-    new Promise((resolve, reject) => {
-      const fail = cause => reject(new OutcomeUnknown(method, cause));
-      const timer = setTimeout(
-        () => fail(new Error(`no answer in ${timeoutMs} ms`)),
-        timeoutMs,
-      );
-      const ask = async () =>
-        ANSWERS[method].parse(await adapter[method](argument));
-      ask()
-        .then(resolve, fail)
-        .finally(() => clearTimeout(timer));
+    pTimeout(ask(method, argument), limit).catch(cause => {
+      throw new OutcomeUnknown(method, cause);
     });
   return Object.fromEntries(
     AGGREGATOR_METHODS.map(method => [method, guard(method)]),
