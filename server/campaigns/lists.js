@@ -9,6 +9,7 @@ import { perServer } from '../perServer.js';
 import { searchCondition } from '../search/index.js';
 import { findVisibleCampaign, isOwnerOrStaff } from './access.js';
 import { findCampaignByCode } from './codes.js';
+import { readFeaturedPage } from './featured.js';
 import { feedQuery, presentFeedItem } from './feed.js';
 import {
   campaignsQuery,
@@ -35,12 +36,10 @@ async function loadCards({ db, settings }, query) {
       await searchCondition(db, 'campaigns', q, byCode && [byCode.serial]),
     );
   }
-  return readPage(cards, query, {
-    by: featured
-      ? ['recentDonorCount', 'campaigns.serial']
-      : ['campaigns.serial'],
-    present: row => presentCard(settings, row),
-  });
+  const present = row => presentCard(settings, row);
+  return featured
+    ? readFeaturedPage(db, cards, query, present)
+    : readPage(cards, query, { by: 'campaigns.serial', present });
 }
 
 /** The same for everyone, so those who ask together share one read and one reply. */
@@ -51,7 +50,7 @@ export const listActive = (services, query) =>
 
 export const listOwn = ({ db, settings }, query, user) =>
   readPage(campaignsQuery(db).where('campaigns.ownerId', user.id), query, {
-    by: ['campaigns.serial'],
+    by: 'campaigns.serial',
     present: row => ({
       ...presentCard(settings, row),
       ...presentTotals(row),
@@ -67,7 +66,7 @@ export async function listFeed({ db }, id, query, user) {
   // SQLite seeks to only one of two bounds on a column, so the feed's own must be the cursor's.
   const seq = query.cursor ? decodeCursor(query.cursor, 1)[0] : campaign.seq;
   return readPage(feedQuery(db, { id, seq }), query, {
-    by: ['seq'],
+    by: 'seq',
     present: row => ({
       ...presentFeedItem(row),
       ...(seesMessages && { message: row.message }),

@@ -84,7 +84,7 @@ export const routes = [
         }),
       });
       const page = await readPage(donations, query, {
-        by: ['donations.serial'],
+        by: 'donations.serial',
         present: row => presentDonation(settings, row),
       });
       return query.cursor

@@ -13,6 +13,7 @@ export {
   decodeCursor,
   emptyPage,
   encodeCursor,
+  LARGEST_PAGE,
   pageLimit,
   paging,
   readPage,

@@ -16,10 +16,12 @@ export const pageLimit = ({ usual, most }) =>
     usual,
   );
 
+export const LARGEST_PAGE = 100;
+
 /** The query fields of a paged list. */
 export const paging = {
   cursor: z.string().optional(),
-  limit: pageLimit({ usual: 20, most: 100 }),
+  limit: pageLimit({ usual: 20, most: LARGEST_PAGE }),
 };
 
 export const wholeList = items => ({ items, nextCursor: null });
@@ -29,14 +31,15 @@ export const emptyPage = () => wholeList([]);
 export const encodeCursor = numbers =>
   Buffer.from(`at:${numbers.join()}`).toString('base64url');
 
-export function decodeCursor(cursor, count) {
+export function decodeCursor(cursor, fewest, most = fewest) {
   const numbers = Buffer.from(cursor, 'base64url')
     .toString()
     .slice(3)
     .split(',')
     .map(Number);
   if (
-    numbers.length !== count ||
+    numbers.length < fewest ||
+    numbers.length > most ||
     !numbers.every(Number.isSafeInteger) ||
     encodeCursor(numbers) !== cursor
   ) {
@@ -49,25 +52,20 @@ export function decodeCursor(cursor, count) {
  * One page of a query. The cursor holds the last row's place, so rows added meanwhile are neither
  * skipped nor repeated.
  *
- * @param {{by?: string[], order?: 'asc' | 'desc', present?: Function}} options `by` names selected
- *   integer columns that together are unique
+ * @param {{by?: string, order?: 'asc' | 'desc', present?: Function}} options `by` names a selected
+ *   integer column that is unique in the list
  */
 export async function readPage(
   query,
   { cursor, limit },
-  { by = ['serial'], order = 'desc', present = row => row } = {},
+  { by = 'serial', order = 'desc', present = row => row } = {},
 ) {
-  if (cursor) {
-    const comparison = `(${by.map(() => '??')}) ${order === 'desc' ? '<' : '>'} (${by.map(() => '?')})`;
-    query.whereRaw(comparison, [...by, ...decodeCursor(cursor, by.length)]);
-  }
-  const rows = await query
-    .orderBy(by.map(column => ({ column, order })))
-    .limit(limit + 1);
+  if (cursor)
+    query.where(by, order === 'desc' ? '<' : '>', decodeCursor(cursor, 1)[0]);
+  const rows = await query.orderBy(by, order).limit(limit + 1);
   const last = rows.length > limit ? rows[limit - 1] : null;
   return {
     items: rows.slice(0, limit).map(row => present(row)),
-    nextCursor:
-      last && encodeCursor(by.map(column => last[column.split('.').at(-1)])),
+    nextCursor: last && encodeCursor([last[by.split('.').at(-1)]]),
   };
 }

@@ -27,7 +27,7 @@ export const routes = [
       // A cursor already lies beyond `after`, and SQLite would seek to only one of the two.
       if (!query.cursor) entries.where('seq', '>', query.after);
       const page = await readPage(entries, query, {
-        by: ['seq'],
+        by: 'seq',
         order: 'asc',
       });
       return { ...page, totals: presentTotals(campaign) };

@@ -47,7 +47,7 @@ export const routes = [
         notificationsQuery(db).where({ userId: user.id }),
         query,
         {
-          by: ['notifications.serial'],
+          by: 'notifications.serial',
           present: presentNotification,
         },
       );

@@ -76,7 +76,7 @@ export const exceptionReview = {
 
   list: ({ db }, paging) =>
     readPage(exceptionsWithCampaign(db).whereNull('closedAt'), paging, {
-      by: ['exceptions.serial'],
+      by: 'exceptions.serial',
       order: 'asc',
       present: presentException,
     }),

@@ -88,7 +88,7 @@ export const routes = [
       return readPage(
         receiptsQuery(db).where('receipts.campaignId', campaign.id),
         query,
-        { by: ['seq'], present: row => presentReceipt(settings, row) },
+        { by: 'seq', present: row => presentReceipt(settings, row) },
       );
     },
   },

@@ -27,7 +27,7 @@ export const walletReview = {
           'users.phone as ownerPhone',
         ),
       page,
-      { by: ['wallets.serial'], order: 'asc', present: presentForStaff },
+      { by: 'wallets.serial', order: 'asc', present: presentForStaff },
     ),
 
   async decide(trx, { id, decision, reason, staff }) {

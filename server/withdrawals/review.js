@@ -87,7 +87,7 @@ export const withdrawalReview = {
 
   async list({ db }, paging) {
     const page = await readPage(isWaiting(withdrawalsWithWallet(db)), paging, {
-      by: ['withdrawals.serial'],
+      by: 'withdrawals.serial',
       order: 'asc',
     });
     const related = async (table, column) => {

@@ -100,7 +100,7 @@ export const routes = [
         withdrawalsWithWallet(db).where({ campaignId: campaign.id }),
         query,
         {
-          by: ['withdrawals.serial'],
+          by: 'withdrawals.serial',
           present: presentWithdrawal,
         },
       );
