@@ -4,7 +4,7 @@ import path from 'node:path';
 import knex from 'knex';
 import { OperatorError } from '../OperatorError.js';
 import { postgres } from './postgres.js';
-import { sqlite, sqliteFile } from './sqlite.js';
+import { movedSqliteFile, sqlite, sqliteFile } from './sqlite.js';
 import { lockKeys, write } from './transactions.js';
 
 // Knex's own lock fails instead of waiting, and several servers may start at once.
@@ -16,14 +16,22 @@ const migrate = db =>
     });
   });
 
-/** Opens the database that the settings name, and brings it up to date. */
-export async function openDatabase({ settings, log }, { create }) {
-  const { DATA_DIR, DATABASE_URL } = settings;
-  if (!create && !DATABASE_URL && !existsSync(sqliteFile(DATA_DIR))) {
+function checkDataDir({ DATA_DIR }, { create }) {
+  if (existsSync(sqliteFile(DATA_DIR))) return;
+  if (existsSync(movedSqliteFile(DATA_DIR)))
+    throw new OperatorError(
+      `The database in ${DATA_DIR} has moved to PostgreSQL. Set DATABASE_URL.`,
+    );
+  if (!create)
     throw new OperatorError(
       `There is no database in ${DATA_DIR}. Set DATA_DIR or DATABASE_URL as the server has it.`,
     );
-  }
+}
+
+/** Opens the database that the settings name, and brings it up to date. */
+export async function openDatabase({ settings, log }, { create }) {
+  const { DATA_DIR, DATABASE_URL } = settings;
+  if (!DATABASE_URL) checkDataDir(settings, { create });
 
   const db = knex({
     ...(DATABASE_URL ? postgres : sqlite).config(settings),

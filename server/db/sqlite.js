@@ -6,6 +6,8 @@ const changes = new EventEmitter().setMaxListeners(0);
 
 export const sqliteFile = dataDir => path.join(dataDir, 'bayana.sqlite');
 
+export const movedSqliteFile = dataDir => `${sqliteFile(dataDir)}.moved`;
+
 function prepareConnection(connection, done) {
   connection.pragma('busy_timeout = 10000');
   connection.pragma('journal_mode = WAL');
