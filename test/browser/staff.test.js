@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { eventually, newPhone, ok, refused } from '../support/index.js';
-import { newsOf, orgBody, report } from '../support/moderation.js';
+import { newsOf, openOrg, orgBody, report } from '../support/moderation.js';
 import {
   checkScreen,
   see,
@@ -149,6 +149,34 @@ for (const language of ['sw', 'en']) {
     ]);
     assert.deepEqual(await newsOf(owner, org), ['org.approved']);
     assert.equal((await newsOf(owner, wallet)).at(-1), 'wallet.approved');
+  });
+
+  test(`a reviewer hides a reported update and a reported NGO, in ${language}`, async t => {
+    const [owner, reporter] = [await bayana.signIn(), await bayana.signIn()];
+    const campaign = await bayana.openCampaign(owner, { title: LONG_TITLE });
+    const updates = `/campaigns/${campaign.id}/updates`;
+    const update = await ok(owner.post(updates, { text: 'A doubtful update' }));
+    const org = await openOrg(bayana, owner);
+    await report(reporter, 'update', update);
+    await report(reporter, 'org', org);
+
+    const { page, openQueue, decide } = await openAsStaff(t, language);
+    await openQueue('report');
+    for (const [type, evidence] of [
+      ['update', update.text],
+      ['org', org.mission],
+    ]) {
+      await page.getByText('A test report').first().click();
+      await see(page, evidence);
+      await checkScreen(page, `staff-report-${type}`);
+      await decide('report', 'approve', 'Not genuine');
+    }
+    assert.deepEqual((await ok(bayana.nobody.get(updates))).items, []);
+    await refused(bayana.nobody.get(`/orgs/${org.id}`), 404, 'not_found');
+
+    for (const { id } of [update, org]) await bayana.review('hidden', id);
+    assert.equal((await ok(bayana.nobody.get(updates))).items.length, 1);
+    await ok(bayana.nobody.get(`/orgs/${org.id}`));
   });
 
   test(`staff answer "I was charged and it isn't showing", and pay out a remainder, in ${language}`, async t => {

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { PassThrough } from 'node:stream';
 import { test } from 'node:test';
+import { addDays } from '#core/dates.js';
 import { write } from '../../../server/db/index.js';
 import { sendLedgerCsv } from '../../../server/documents/ledgerCsv.js';
 import { withBook } from '../../../server/ledger/index.js';
@@ -67,4 +68,18 @@ test('readers who dawdle over a long ledger are bounded, and hold up no short on
   await downloads;
   const csv = await ok(nobody.get(`${long.path}/ledger.csv`));
   assert.equal(csv.trim().split('\n').length, 1202);
+});
+
+test('statements past their queue are refused, and the rest are drawn', async () => {
+  const { path } = await raise(10_000);
+  const statementFrom = days =>
+    nobody.get(`${path}/statement.pdf?from=${addDays('2026-01-01', days)}`);
+  const replies = await Promise.all(
+    Array.from({ length: 300 }, (_, days) => statementFrom(days)),
+  );
+  assert.deepEqual(
+    new Set(replies.map(({ status }) => status)),
+    new Set([200, 503]),
+  );
+  await ok(statementFrom(0));
 });
