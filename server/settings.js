@@ -77,6 +77,7 @@ export const serverSettings = () => ({
   OTP_RESEND_S: setting.whole(0).default(60),
   PROMPTS_PER_10_MIN: setting.whole(1).default(5),
   REQUESTS_PER_MIN: setting.whole(1).default(600),
+  SUBMISSIONS_PER_DAY: setting.whole(1).default(100),
   JOB_INTERVAL_MS: setting.whole(1).default(5000),
 });
 

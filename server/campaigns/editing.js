@@ -4,6 +4,7 @@ import {
   LOCKED_FIELDS,
   wasApproved,
 } from '#core/campaigns.js';
+import { countSubmission } from '../allowances/index.js';
 import { now } from '../clock.js';
 import { newId } from '../db/index.js';
 import {
@@ -50,10 +51,10 @@ async function insertWithFreeCode(trx, campaign) {
 /** @returns {Promise<{id: string, isRepeat?: boolean}>} */
 export async function createCampaign(
   trx,
-  user,
-  { draft, photoKeys = [], ...fields },
-  idempotency,
+  settings,
+  { user, body, idempotency },
 ) {
+  const { draft, photoKeys = [], ...fields } = body;
   await holdAccount(trx, user);
   const earlier = await findRepeat(
     trx('campaigns').where({ ownerId: user.id }),
@@ -61,6 +62,7 @@ export async function createCampaign(
   );
   if (earlier) return { id: earlier.id, isRepeat: true };
 
+  await countSubmission(trx, settings, user, 'campaigns');
   checkEndDate(null, fields.endDate);
   await checkLinks(trx, user.id, fields);
   const id = newId();

@@ -109,13 +109,13 @@ export const routes = [
     body: campaignBody.extend({ draft: orLeftOut(z.boolean()) }),
     idempotency: 'optional',
     status: 201,
-    async handle({ body, user, idempotency }, services) {
+    async handle(call, services) {
       const { id, isRepeat } = await write(services.db, trx =>
-        createCampaign(trx, user, body, idempotency),
+        createCampaign(trx, services.settings, call),
       );
       return withStatus(
         isRepeat ? 200 : 201,
-        await readDetail(services, id, user),
+        await readDetail(services, id, call.user),
       );
     },
   },

@@ -1,3 +1,4 @@
+import { countSubmission } from '../allowances/index.js';
 import { now } from '../clock.js';
 import { locked, newId } from '../db/index.js';
 import {
@@ -37,7 +38,8 @@ async function takeLinks(trx, org, { logoKey, generalCampaignId }) {
 }
 
 /** @returns {Promise<{id: string, isRepeat?: boolean}>} */
-export async function registerOrg(trx, user, fields, idempotency) {
+export async function registerOrg(trx, settings, call) {
+  const { user, body: fields, idempotency } = call;
   await holdAccount(trx, user);
   const earlier = await findRepeat(
     trx('orgs').where({ ownerId: user.id }),
@@ -45,6 +47,7 @@ export async function registerOrg(trx, user, fields, idempotency) {
   );
   if (earlier) return { id: earlier.id, isRepeat: true };
 
+  await countSubmission(trx, settings, user, 'orgs');
   const createdAt = now();
   const org = {
     ...fields,

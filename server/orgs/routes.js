@@ -49,13 +49,13 @@ export const routes = [
     body: orgBody,
     idempotency: 'optional',
     status: 201,
-    async handle({ body, user, idempotency }, services) {
+    async handle(call, services) {
       const { id, isRepeat } = await write(services.db, trx =>
-        registerOrg(trx, user, body, idempotency),
+        registerOrg(trx, services.settings, call),
       );
       return withStatus(
         isRepeat ? 200 : 201,
-        await readProfile(services, id, user),
+        await readProfile(services, id, call.user),
       );
     },
   },

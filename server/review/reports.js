@@ -1,4 +1,5 @@
 import { LIMITS } from '#core/limits.js';
+import { countSubmission } from '../allowances/index.js';
 import { now } from '../clock.js';
 import { newId } from '../db/index.js';
 import { errors, holdAccount, readPage } from '../http/index.js';
@@ -31,7 +32,8 @@ const presentReport = row => ({
 });
 
 /** A person has one open report on a thing, so counting reports counts people. */
-export async function fileReport(trx, user, { targetType, targetId, reason }) {
+export async function fileReport(trx, settings, { user, body }) {
+  const { targetType, targetId, reason } = body;
   await holdAccount(trx, user);
   const target = await TARGETS[targetType].lock(trx, targetId, user);
   if (target.hiddenAt) throw errors.wrongState();
@@ -40,6 +42,7 @@ export async function fileReport(trx, user, { targetType, targetId, reason }) {
     .first();
   if (earlier) return { report: presentReport(earlier), isRepeat: true };
 
+  await countSubmission(trx, settings, user, 'reports');
   const report = {
     id: newId(),
     createdAt: now(),

@@ -46,9 +46,9 @@ export const routes = [
       }),
     ),
     status: 201,
-    async handle({ body, user }, { db }) {
+    async handle(call, { db, settings }) {
       const { report, isRepeat } = await write(db, trx =>
-        fileReport(trx, user, body),
+        fileReport(trx, settings, call),
       );
       return withStatus(isRepeat ? 200 : 201, report);
     },

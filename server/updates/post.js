@@ -1,4 +1,5 @@
 import { wasApproved } from '#core/campaigns.js';
+import { countSubmission } from '../allowances/index.js';
 import { findOwnCampaign } from '../campaigns/index.js';
 import { announce, newId, write } from '../db/index.js';
 import { errors, findRepeat, holdAccount } from '../http/index.js';
@@ -54,7 +55,7 @@ async function publish(trx, campaign, { user, body, idempotency }) {
 }
 
 /** Publishes an update and books its receipts, all or nothing. */
-export const postUpdate = (db, call) =>
+export const postUpdate = ({ db, settings }, call) =>
   write(db, async trx => {
     const { params, user, idempotency } = call;
     await holdAccount(trx, user);
@@ -64,5 +65,6 @@ export const postUpdate = (db, call) =>
     if (repeat) return { id: repeat.id, isRepeat: true };
 
     if (!wasApproved(campaign.status)) throw errors.wrongState();
+    await countSubmission(trx, settings, user, 'updates');
     return { id: await publish(trx, campaign, call), isRepeat: false };
   });

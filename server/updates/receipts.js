@@ -1,5 +1,6 @@
 import { formatTzs } from '#core/money.js';
 import { logAction } from '../actions/index.js';
+import { countSubmission } from '../allowances/index.js';
 import { findOwnCampaign } from '../campaigns/index.js';
 import { newId, write } from '../db/index.js';
 import { errors, refusal } from '../http/index.js';
@@ -98,13 +99,14 @@ async function accountForStaff(trx, receipt, { staff, ownerId, reason }) {
 }
 
 /** Voids a receipt and, given `spentTzs`, enters the same file again at that amount. */
-export const voidReceipt = (db, id, user, { reason, spentTzs }) =>
+export const voidReceipt = ({ db, settings }, id, user, { reason, spentTzs }) =>
   write(db, async trx => {
     const receipt = await trx('receipts').where({ id }).first();
     if (!receipt) throw errors.notFound();
     const { ownerId } = await findOwnCampaign(trx, receipt.campaignId, user, {
       orStaff: true,
     });
+    await countSubmission(trx, settings, user, 'voids');
     await withBook(trx, [receipt.campaignId], book =>
       enterVoid(trx, book, receipt, { reason, spentTzs }),
     );

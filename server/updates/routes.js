@@ -71,8 +71,9 @@ export const routes = [
     body: updateBody,
     idempotency: 'optional',
     status: 201,
-    async handle(call, { db, settings }) {
-      const posted = await postUpdate(db, call);
+    async handle(call, services) {
+      const { db, settings } = services;
+      const posted = await postUpdate(services, call);
       const [update] = await findUpdates(db, settings, [posted.id]);
       return withStatus(posted.isRepeat ? 200 : 201, update);
     },
@@ -108,7 +109,7 @@ export const routes = [
       fields({ reason, spentTzs: optional(receiptFields.spentTzs) }),
     ),
     async handle(call, services) {
-      await voidReceipt(services.db, call.params.id, call.user, call.body);
+      await voidReceipt(services, call.params.id, call.user, call.body);
       return readReceipt(call, services);
     },
   },

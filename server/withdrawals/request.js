@@ -1,4 +1,5 @@
 import { formatTzs } from '#core/money.js';
+import { countSubmission } from '../allowances/index.js';
 import { findOwnCampaign } from '../campaigns/index.js';
 import { write } from '../db/index.js';
 import { findRepeat, holdAccount, refusal } from '../http/index.js';
@@ -19,7 +20,7 @@ export async function requestWithdrawal(
   { feeTzs: shownFeeTzs, ...request },
   idempotency,
 ) {
-  const { db } = services;
+  const { db, settings } = services;
   const { campaignId, amountTzs } = request;
   const campaign = await findOwnCampaign(db, campaignId, user);
 
@@ -50,6 +51,7 @@ export async function requestWithdrawal(
   if ((shownFeeTzs ?? feeTzs) !== feeTzs) throw feeChanged({ feeTzs, netTzs });
 
   return unlessRefusedOrRepeated(async ({ trx, book }) => {
+    await countSubmission(trx, settings, user, 'withdrawals');
     const { id } = await reserve(trx, book, {
       ...request,
       ...idempotency,
