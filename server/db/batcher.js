@@ -1,5 +1,5 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { isUnavailable, Overloaded } from './errors.js';
+import { gather } from './gather.js';
 
 /**
  * Lets requests that arrive together share one trip to the database, with no timer: a batch is
@@ -37,19 +37,10 @@ export function createBatcher(
     }
   }
 
-  // Requests that have arrived but are still unread get to join, until a turn brings no more.
-  async function gather() {
-    let count;
-    do {
-      count = waiting.length;
-      await nextTurn();
-    } while (waiting.length > count && waiting.length < maxBatch);
-  }
-
   async function drain() {
     isDraining = true;
     while (waiting.length > 0) {
-      await gather();
+      await gather(() => waiting.length, maxBatch);
       await run(waiting.splice(0, maxBatch));
     }
     isDraining = false;

@@ -1,4 +1,4 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { gather } from './gather.js';
 
 /**
  * Lets requests for the same thing share one read. Nothing is cached: a request only joins a read
@@ -12,11 +12,14 @@ export function createSharedReads() {
 
   return (key, load) => {
     const previous = newest.get(key);
-    if (previous && !previous.hasBegun) return previous.result;
+    if (previous && !previous.hasBegun) {
+      previous.sharers += 1;
+      return previous.result;
+    }
 
-    const read = { hasBegun: false };
+    const read = { hasBegun: false, sharers: 1 };
     read.result = Promise.allSettled([previous?.result])
-      .then(() => nextTurn())
+      .then(() => gather(() => read.sharers))
       .then(() => {
         read.hasBegun = true;
         return load();

@@ -1,5 +1,8 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { connect, createServer } from 'node:net';
 import { test } from 'node:test';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import {
   createBatcher,
   createSharedReads,
@@ -20,6 +23,41 @@ test('items that arrive together share a batch, and a bad one fails alone', asyn
     [10, 20, 'bad item', 40, 50],
   );
   assert.equal(sizes[0], 5);
+});
+
+test('requests that each open a connection still share a batch and a read', async t => {
+  t.mock.method(performance, 'now', () => 0);
+  const addToBatch = createBatcher(async items =>
+    items.map(() => items.length),
+  );
+  const share = createSharedReads();
+  let loads = 0;
+  const answers = [];
+  const server = createServer(socket => {
+    socket.end();
+    answers.push(Promise.all([addToBatch(), share('key', () => ++loads)]));
+  });
+  t.after(() => server.close());
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+
+  await Promise.all(
+    Array.from({ length: 20 }, () =>
+      once(connect(server.address().port, '127.0.0.1'), 'close'),
+    ),
+  );
+  assert.deepEqual(await Promise.all(answers), Array(20).fill([20, 1]));
+});
+
+test('a trickle on a busy process does not hold up its first item', async t => {
+  let turns = 0;
+  t.mock.method(performance, 'now', () => turns * 10);
+  const add = createBatcher(async items => items.map(() => turns));
+  const ranAt = [];
+  for (; turns < 50; turns += 1) {
+    ranAt.push(add());
+    await nextTurn();
+  }
+  assert.equal(await ranAt[0], 3);
 });
 
 test('a full queue refuses at once', async () => {
