@@ -5,6 +5,7 @@ import { createAdmission } from './admission.js';
 import { errors } from './errors.js';
 import { answerFailures, BUSY } from './failures.js';
 import { serveRoute } from './route.js';
+import { createTurns } from './turns.js';
 
 const MOST_IN_FLIGHT = 5000;
 
@@ -15,20 +16,29 @@ const MOST_IN_FLIGHT = 5000;
 export function createApp(services, { routes, authenticate, onAnswered }) {
   const context = { services, admit: createAdmission(services, authenticate) };
   let inFlight = 0;
+  // Webhooks have a queue of their own, so a crowd of readers cannot keep money out.
+  const machinesTurn = createTurns({ perTurn: 64, mostWaiting: 2048 });
+  const personsTurn = createTurns({ perTurn: 64 });
+  const refusalsTurn = createTurns({ perTurn: 512, mostWaiting: 65_536 });
+  const turnFor = ({ access }) =>
+    access === 'machine'
+      ? machinesTurn()
+      : inFlight <= MOST_IN_FLIGHT && personsTurn();
 
   const handlerOf = (route, name) => async (req, res) => {
     const startedAt = performance.now();
     res.on('finish', () =>
       onAnswered(name, res.statusCode, performance.now() - startedAt),
     );
-    // Webhooks have a queue of their own, so a crowd of readers cannot keep money out.
-    if (inFlight >= MOST_IN_FLIGHT && route.access !== 'machine') throw BUSY;
     inFlight += 1;
     try {
-      await serveRoute(route, req, res, context);
+      if (await turnFor(route))
+        return await serveRoute(route, req, res, context);
     } finally {
       inFlight -= 1;
     }
+    await refusalsTurn();
+    throw BUSY;
   };
 
   // Pages and files are opened in browsers, so they get every guard. JSON needs only the one below.
