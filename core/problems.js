@@ -2,7 +2,7 @@ import { formatNumber, formatTzs } from './money.js';
 
 /** Why an input was refused, in words that both the app and the API show beside it. */
 export const PROBLEMS = {
-  required: () => ({ en: 'This is required.', sw: 'Jaza sehemu hii.' }),
+  required: () => ({ en: 'This is required.', sw: 'Sehemu hii inahitajika.' }),
   wrong_type: () => ({
     en: 'This is not the right kind of value.',
     sw: 'Thamani hii si ya aina sahihi.',

@@ -30,8 +30,15 @@ for (const language of ['sw', 'en']) {
     await tap(page, common.tabs.Orgs, 'tab');
     await look('orgs-empty', orgs.empty.title);
 
-    await page.route(/\/wallets(\?|$)/, route => route.abort());
+    let giveUp;
+    const givenUp = new Promise(resolve => (giveUp = resolve));
+    await page.route(/\/wallets(\?|$)/, route =>
+      givenUp.then(() => route.abort()),
+    );
     await openFromProfile(page, wallets.title, words);
+    await page.getByRole('progressbar').last().waitFor();
+    await checkScreen(page, 'loading');
+    giveUp();
     await look('load-failed', common.errors.title);
     await page.unrouteAll();
     await tap(page, common.retry);

@@ -117,10 +117,11 @@ for (const language of ['sw', 'en']) {
     const owner = await bayana.signIn();
     const open = title =>
       bayana.openCampaign(owner, { title, category: 'emergency' });
-    const [hidden, held, small] = [
+    const [hidden, held, small, approved] = [
       await open('Test hidden fund'),
       await open('Test reported fund'),
       await open('Test small fund'),
+      await open('Test approved fund'),
     ];
     await hide(bayana, await bayana.signIn(), 'campaign', hidden);
     for (let count = 0; count < 3; count++)
@@ -135,6 +136,9 @@ for (const language of ['sw', 'en']) {
     await tap(page, common.back);
     await see(page, myCampaigns.held);
     await check(page, 'my-campaigns', story);
+    await openDashboard(page, approved);
+    await check(page, 'dashboard-approved', dashboard.firstStep.title);
+    await tap(page, common.back);
     await openDashboard(page, held);
     await see(page, dashboard.chart.quietWeek);
     await check(page, 'dashboard-held', myCampaigns.standing.held.title);

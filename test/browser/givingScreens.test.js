@@ -61,7 +61,7 @@ for (let count = 0; count < 25; count++) {
 }
 
 for (const language of ['sw', 'en']) {
-  const { common, home, campaign, donate, activity } = wordsIn(language);
+  const { auth, common, home, campaign, donate, activity } = wordsIn(language);
   const check = async (page, name, text) => {
     await see(page, text);
     await checkScreen(page, name);
@@ -90,6 +90,12 @@ for (const language of ['sw', 'en']) {
     await tap(page, campaign.tabs.story, 'tab');
     await setOffline(page, true);
     await check(page, 'campaign-offline', donate.offline);
+  });
+
+  test(`Welcome names the campaign of a shared link in ${language}`, async t => {
+    const page = await bayana.openPhone(t, { language, link: linkTo(large) });
+    await see(page, LONG_TITLE);
+    await check(page, 'welcome-linked', auth.welcome.linked);
   });
 
   test(`a campaign that is not open reads well in ${language}`, async t => {
