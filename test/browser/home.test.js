@@ -17,6 +17,7 @@ import {
   startBayanaWithApp,
   tap,
 } from './support/index.js';
+import { seeTotals } from './support/receiptSteps.js';
 
 const bayana = await startBayanaWithApp();
 after(() => bayana.close());
@@ -214,6 +215,6 @@ test('when staff hide a campaign, a stranger loses it and its donor keeps the le
 
   await see(stranger.page, 'This campaign is not available');
   await see(giver.page, 'Staff have hidden this campaign');
-  await seeRaised(giver.page, 'TSh 10,000');
+  await seeTotals(giver.page, { raisedTzs: 10_000 });
   assert.equal(await shown(giver.page, campaign.story).count(), 0);
 });
